@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** No 0, O, 1, I or L: a code is read aloud and copied from posters. */
+export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const CODE_LENGTH = 8;
+
+export const codeSchema = z
+  .string()
+  .regex(new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`), `Expected a code of ${CODE_LENGTH} characters`);
+
+export function generateCode(randomBelow: (limit: number) => number): string {
+  return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomBelow(CODE_ALPHABET.length)]).join('');
+}
+
+export function groupCode(code: string): string {
+  return `${code.slice(0, 4)} ${code.slice(4)}`;
+}
+
+export function shareMessage(title: string, code: string, link: string): string {
+  return `${title}\nRoute code: ${groupCode(code)}\n${link}`;
+}
+
+export type CodeReading = { code: string } | { problem: string };
+
+const SEPARATORS = /[\s\-_.,:;"'()<>\u00AD\u200B-\u200F\u2010-\u201F\u202A-\u202E\u2060-\u2069\u2212\u30FC]/g;
+const IN_LINK = /\/M\/([0-9A-Z]{4}(?:-|%20)?[0-9A-Z]{4})(?![0-9A-Z])/g;
+const AFTER_LABEL = /CODE(?: IS|:)\s*([0-9A-Z]{4}[ -]?[0-9A-Z]{4})(?![0-9A-Z])/g;
+
+/** Takes a code as people type or paste it: alone, in a link, or in the whole shared message. */
+export function readCode(input: string): CodeReading {
+  const text = input.normalize('NFKC').toUpperCase();
+  // The last match, because a shared message starts with a title that may hold anything.
+  const embedded = ([...text.matchAll(IN_LINK)].pop() ?? [...text.matchAll(AFTER_LABEL)].pop())?.[1];
+  const characters = Array.from((embedded ?? text).replace('%20', '').replace(SEPARATORS, ''));
+
+  if (characters.length > 2 * CODE_LENGTH) return { problem: 'There is no route code in that text.' };
+  const stray = characters.find((character) => !CODE_ALPHABET.includes(character));
+  if (stray !== undefined) {
+    return {
+      problem: '0O1IL'.includes(stray)
+        ? `Codes never have 0, O, 1, I or L. Check the “${stray}”.`
+        : `Codes have only letters and digits. Remove the “${stray}”.`,
+    };
+  }
+  return characters.length === CODE_LENGTH
+    ? { code: characters.join('') }
+    : { problem: `A code has ${CODE_LENGTH} characters. This one has ${characters.length}.` };
+}
