@@ -108,3 +108,19 @@ export function innerBox({ width, height }: Dimensions, { top, right, bottom, le
     height: Math.max(1, height - top - bottom),
   };
 }
+
+/** The screen and a margin around it, so that a short pan finds things already drawn. */
+export function surroundings(screen: Dimensions): Box {
+  return innerBox(screen, evenInsets(-120));
+}
+
+/** The insets that leave exactly `box` of the screen, less a margin inside it. */
+export function insetsAround(box: Box, screen: Dimensions, margin: number): Insets {
+  const [across, down] = [Math.min(margin, box.width / 3), Math.min(margin, box.height / 3)];
+  return {
+    top: box.y + down,
+    right: screen.width - box.x - box.width + across,
+    bottom: screen.height - box.y - box.height + down,
+    left: box.x + across,
+  };
+}
