@@ -1,0 +1,3 @@
+export function configuredServerUrl(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,32 @@
+import type { NotifyPermission } from '../../stores/notificationsStore';
+import { createEmitter } from '../emitter';
+import type { Notifier } from './device';
+
+async function permission(): Promise<NotifyPermission> {
+  if (!window.isSecureContext || !('Notification' in window)) return 'unavailable';
+  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+}
+
+export function createBrowserNotifier(): Notifier {
+  const taps = createEmitter<string>();
+  return {
+    permission,
+
+    async ask() {
+      await Notification.requestPermission();
+      return permission();
+    },
+
+    async show({ code, version, title, body }) {
+      // Two tabs that hear of one upload give it the same tag, and so share one notification.
+      const notification = new Notification(title, { body, tag: `${code}/${version}` });
+      notification.onclick = () => {
+        window.focus();
+        notification.close();
+        taps.emit(code);
+      };
+    },
+
+    onTap: taps.listen,
+  };
+}
