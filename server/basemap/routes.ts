@@ -18,7 +18,6 @@ interface BasemapConfig {
 
 const WORLD_CREDITS = 'Natural Earth · GeoNames';
 const STREET_CREDITS = '© OpenStreetMap · OpenMapTiles';
-const UNLISTED = { schema: { hide: true } };
 /** The thread holds on to every tile that it has cut, until it has been idle for this long. */
 const WORLD_IDLE_MS = 10 * 60_000;
 
@@ -35,10 +34,9 @@ function serveTiles(
 ): void {
   app.get<{ Params: Record<keyof TileAddress, string> }>(
     `/basemap/${name}/:z/:x/:y`,
-    UNLISTED,
     async (request, reply) => {
       const address = readAddress(request.params, maxZoom);
-      if (!address) return reply.code(404).send({ error: 'not_found', message: 'There is no such tile.' });
+      if (!address) return reply.callNotFound();
       const tile = await gzippedTile(address);
       reply.header('Cache-Control', `public, max-age=${keepSeconds}`);
       if (!tile) return reply.code(204).send();
@@ -82,7 +80,5 @@ async function serveBasemap(app: FastifyInstance, streetMap?: string): Promise<B
 
 export async function basemapRoutes(app: FastifyInstance, { streetMap }: BasemapOptions): Promise<void> {
   const config = await serveBasemap(app, streetMap);
-  app.get('/basemap/config', UNLISTED, (_request, reply) =>
-    reply.header('Cache-Control', 'no-cache').send(config),
-  );
+  app.get('/basemap/config', (_request, reply) => reply.header('Cache-Control', 'no-cache').send(config));
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../http/refusal.ts';
 
 const APP_PAGES = ['/', '/m/:code', '/received', '/edit/:id', '/add', '/settings'];
 /** Files in these folders have a hash or a version in their path. */
@@ -27,12 +28,10 @@ export async function webRoutes(app: FastifyInstance, { webDir }: WebOptions): P
   });
 
   for (const url of APP_PAGES) {
-    app.get(url, { schema: { hide: true } }, (_request, reply) =>
-      existsSync(path.join(root, PAGE))
-        ? reply.sendFile(PAGE)
-        : reply
-            .code(503)
-            .send({ error: 'unavailable', message: 'The browser app is not built. Run npm start.' }),
-    );
+    app.get(url, async (_request, reply) => {
+      if (!existsSync(path.join(root, PAGE)))
+        throw new Refusal('unavailable', 'The browser app is not built. Run npm start.');
+      return reply.sendFile(PAGE);
+    });
   }
 }

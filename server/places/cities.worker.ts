@@ -1,0 +1,88 @@
+import type { LatLng } from '@route-map/core';
+import { readCities } from '../geodata/cities.ts';
+import { MAX_RESULTS, nearnessScore, WHOLE_NAME_SCORE, type Candidate, type PlaceQuery } from './ranking.ts';
+import { regionOf, type Region } from './regions.ts';
+import { hasDigit, spellingsOf, wordsOf } from './words.ts';
+
+export interface CityQuery extends PlaceQuery {
+  /** Leaves out names that only begin with the words. */
+  wholeNames?: boolean;
+}
+
+interface IndexedCity extends LatLng {
+  name: string;
+  region: Region;
+  sizeScore: number;
+}
+
+const cities: IndexedCity[] = [];
+/**
+ * Every name, as lines of `name<tab>city`, in one string for each pair of first letters. A million names
+ * take little room that way, and `indexOf` searches them. `city` is negative for a name in another language.
+ */
+const linesByStart = new Map<string, string>();
+
+function buildIndex(): void {
+  const lines = new Map<string, Set<string>>();
+  const add = (name: string, city: number): void => {
+    const line = `${wordsOf(name).join(' ')}\t${city}`;
+    const start = line.slice(0, 2);
+    if (!lines.has(start)) lines.set(start, new Set());
+    lines.get(start)!.add(line);
+  };
+  for (const city of readCities()) {
+    const { name, lat, lng, population } = city;
+    const sizeScore = Math.log10(Math.max(population, 500)) - (city.minor ? 0.5 : 0);
+    const number = cities.push({ name, lat, lng, sizeScore, region: regionOf(city) });
+    add(name, number);
+    // Three capitals are an airport's code, which would put Los Angeles first for "lax".
+    for (const other of city.otherNames.split(',')) if (!/^([A-Z]{3})?$/.test(other)) add(other, -number);
+  }
+  for (const [start, group] of lines) linesByStart.set(start, `\n${[...group].join('\n')}\n`);
+}
+
+/** Calls `found` with each city that has a name beginning with `start`, and how well that name fits. */
+function findNames(start: string, found: (city: IndexedCity, fit: number) => void): void {
+  const lines = linesByStart.get(start.slice(0, 2)) ?? '';
+  const typed = start.trimEnd().length;
+  for (let at = lines.indexOf(`\n${start}`); at !== -1; at = lines.indexOf(`\n${start}`, at + 1)) {
+    const tab = lines.indexOf('\t', at);
+    const number = Number(lines.slice(tab + 1, lines.indexOf('\n', tab)));
+    const share = typed / (tab - at - 1);
+    const [whole, partial] = number > 0 ? [WHOLE_NAME_SCORE, share] : [WHOLE_NAME_SCORE - 0.7, share - 2];
+    found(cities[Math.abs(number) - 1]!, share === 1 ? whole : partial);
+  }
+}
+
+/** The words are a city's name, or the start of one, and then perhaps its state and country. */
+export default function searchCities({ words: typed, near, wholeNames }: CityQuery): Candidate[] {
+  if (cities.length === 0) buildIndex();
+  const scores = new Map<IndexedCity, number>();
+  const withoutPostcode = typed.filter((word) => !(hasDigit(word) && word.length >= 4));
+
+  for (const words of withoutPostcode.length < typed.length ? [typed, withoutPostcode] : [typed]) {
+    for (let length = words.length; length > 0; length--) {
+      const after = words.slice(length);
+      for (const first of spellingsOf(words[0]!)) {
+        const name = [first, ...words.slice(1, length)].join(' ');
+        const whole = wholeNames || after.length > 0 || name.length < 2;
+        findNames(whole ? `${name}\t` : name, (city, fit) => {
+          if (!after.every((word) => city.region.words.has(word))) return;
+          scores.set(city, Math.max(scores.get(city) ?? -Infinity, fit));
+        });
+      }
+    }
+  }
+  return Array.from(scores, ([city, fit]) => ({
+    city,
+    score: city.sizeScore + fit + nearnessScore(city, near),
+  }))
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MAX_RESULTS)
+    .map(({ city: { name, region, lat, lng }, score }) => ({
+      lat,
+      lng,
+      label: `${name}, ${region.label}`,
+      score,
+    }));
+}
