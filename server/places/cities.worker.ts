@@ -1,5 +1,5 @@
 import type { LatLng } from '@route-map/core';
-import { readCities } from '../geodata/cities.ts';
+import { readCities, type City } from '../geodata/cities.ts';
 import { MAX_RESULTS, nearnessScore, WHOLE_NAME_SCORE, type Candidate, type PlaceQuery } from './ranking.ts';
 import { regionOf, type Region } from './regions.ts';
 import { hasDigit, spellingsOf, wordsOf } from './words.ts';
@@ -22,23 +22,34 @@ const cities: IndexedCity[] = [];
  */
 const linesByStart = new Map<string, string>();
 
+/** Three capitals are an airport's code, which stands for its city only where that is huge, as in NYC. */
+function otherNamesOf({ otherNames, population }: City): string[] {
+  return otherNames
+    .split(',')
+    .filter((name) => name !== '' && (population > 5e6 || !/^[A-Z]{3}$/.test(name)));
+}
+
 function buildIndex(): void {
-  const lines = new Map<string, Set<string>>();
-  const add = (name: string, city: number): void => {
-    const line = `${wordsOf(name).join(' ')}\t${city}`;
-    const start = line.slice(0, 2);
-    if (!lines.has(start)) lines.set(start, new Set());
-    lines.get(start)!.add(line);
+  const waiting = new Map<string, string[]>();
+  // Now and then, since a million separate strings would take ten times the memory of the finished index.
+  const mergeWaiting = (): void => {
+    for (const [start, lines] of waiting)
+      linesByStart.set(start, [linesByStart.get(start) ?? '\n', ...lines].join(''));
+    waiting.clear();
   };
   for (const city of readCities()) {
     const { name, lat, lng, population } = city;
     const sizeScore = Math.log10(Math.max(population, 500)) - (city.minor ? 0.5 : 0);
     const number = cities.push({ name, lat, lng, sizeScore, region: regionOf(city) });
-    add(name, number);
-    // Three capitals are an airport's code, which would put Los Angeles first for "lax".
-    for (const other of city.otherNames.split(',')) if (!/^([A-Z]{3})?$/.test(other)) add(other, -number);
+    const spellings = [...new Set([name, ...otherNamesOf(city)].map((one) => wordsOf(one).join(' ')))];
+    spellings.forEach((spelling, index) => {
+      const line = `${spelling}\t${index === 0 ? number : -number}\n`;
+      const start = line.slice(0, 2);
+      if (!waiting.get(start)?.push(line)) waiting.set(start, [line]);
+    });
+    if (number % 20_000 === 0) mergeWaiting();
   }
-  for (const [start, group] of lines) linesByStart.set(start, `\n${[...group].join('\n')}\n`);
+  mergeWaiting();
 }
 
 /** Calls `found` with each city that has a name beginning with `start`, and how well that name fits. */

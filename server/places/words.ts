@@ -35,6 +35,7 @@ const SHORT_FOR: Record<string, string[]> = {
 
 /** The words of a name or a search, whatever their case, accents and punctuation. */
 export function wordsOf(text: string): string[] {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   const plain = text
     .normalize('NFKD')
     .toLowerCase()
