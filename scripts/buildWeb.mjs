@@ -26,7 +26,7 @@ await mkdir(path.dirname(outDir), { recursive: true });
 const scratch = await mkdtemp(`${outDir}.building-`);
 const build = path.join(scratch, 'new');
 try {
-  await expo(['export', '--platform', 'web', '--output-dir', build]);
+  await expo(['export', '--platform', 'web', '--output-dir', build], { show: true });
   await rm(path.join(build, 'metadata.json'));
   await copyMapWorker(build);
   await stampServiceWorker(build);
