@@ -58,6 +58,11 @@ function toShared({ code, version, recipients, share_url, updated_at }: UploadRe
   return { code, version, recipients, shareUrl: share_url, uploadedAt: Date.parse(updated_at) };
 }
 
+const attemptOn = (knownVersion: number): NonNullable<Remote['unanswered']> => ({
+  key: newId(),
+  knownVersion,
+});
+
 export function createSharing({ api, session, maps, uploads, outbox }: SharingParts): Sharing {
   const inTurn = createTurns();
   const userIdOf = (account: Account): Promise<string> =>
@@ -72,31 +77,23 @@ export function createSharing({ api, session, maps, uploads, outbox }: SharingPa
     );
   }
 
-  /** Sends the map on top of version `known`, under a key that stays stored until the server has answered. */
-  async function send(
-    id: string,
-    earlier: Remote | null,
-    known = earlier?.shared?.version ?? 0,
-  ): Promise<UploadOutcome> {
+  /** Sends the map under a key that stays stored until the server has answered. */
+  async function send(id: string, earlier: Remote | null): Promise<UploadOutcome> {
     const { title, contents } = await maps.collection.get(id);
     const payload = checked(payloadSchema, toPayload(contents));
     const account = (await ownerOf(earlier)) ?? (await session.accounts()).at(-1)!;
-    const key = earlier?.unansweredKey ?? newId();
-    const remote = {
-      id: newId(),
-      ownerId: await userIdOf(account),
-      shared: null,
-      ...earlier,
-      unansweredKey: key,
-    };
+    const unanswered = earlier?.unanswered ?? attemptOn(earlier?.shared?.version ?? 0);
+    const remote = { id: newId(), ownerId: await userIdOf(account), shared: null, ...earlier, unanswered };
     await maps.change(id, () => ({ remote }));
 
+    const { key, knownVersion } = unanswered;
     let reply: UploadReply;
     try {
-      reply = await api.upload(account, remote.id, key, { title, payload, known_version: known });
+      reply = await api.upload(account, remote.id, key, { title, payload, known_version: knownVersion });
     } catch (error) {
-      if (failedWith(error, 'key_reused') && earlier?.unansweredKey)
-        return sendAfterLostReply(id, remote, known);
+      // The server has seen the key with another body: that upload did arrive, and the map has changed since.
+      if (failedWith(error, 'key_reused'))
+        return send(id, { ...remote, unanswered: attemptOn(knownVersion + 1) });
       if (failedWith(error, 'map_deleted')) await unshare(id);
       throw error;
     }
@@ -104,16 +101,11 @@ export function createSharing({ api, session, maps, uploads, outbox }: SharingPa
     const shared = toShared(reply);
     const ownerId = await userIdOf(account);
     await maps.change(id, (map) => ({
-      remote: { id: remote.id, ownerId, shared, unansweredKey: null },
+      remote: { id: remote.id, ownerId, shared, unanswered: null },
       hasChanges: map.title !== title || !dequal(map.contents, contents),
     }));
     const before = earlier?.shared?.code;
     return { ...shared, previousCode: before && before !== shared.code ? before : null };
-  }
-
-  /** The server knows the key with another body: the unanswered upload did arrive, and the map has changed since. */
-  function sendAfterLostReply(id: string, remote: Remote, known: number): Promise<UploadOutcome> {
-    return send(id, { ...remote, unansweredKey: null }, known + 1);
   }
 
   async function findUpload(remoteId: string | undefined): Promise<Upload> {
@@ -132,7 +124,7 @@ export function createSharing({ api, session, maps, uploads, outbox }: SharingPa
       contents: { points, annotations, notes },
       updatedAt: shared.uploadedAt,
       hasChanges: false,
-      remote: { id: listing.id, ownerId: await userIdOf(account), shared, unansweredKey: null },
+      remote: { id: listing.id, ownerId: await userIdOf(account), shared, unanswered: null },
     };
   }
 
@@ -148,7 +140,7 @@ export function createSharing({ api, session, maps, uploads, outbox }: SharingPa
 
     keepMine: withRemote(async (id, remote) => {
       const { listing } = await findUpload(remote?.id);
-      return send(id, remote && { ...remote, unansweredKey: null }, listing.version);
+      return send(id, remote && { ...remote, unanswered: attemptOn(listing.version) });
     }),
 
     takeTheirs: withRemote(async (id, remote) => {

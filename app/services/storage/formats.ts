@@ -17,8 +17,8 @@ export const formatSchema = z.literal(FORMAT);
 const remoteSchema = z.object({
   id: z.string(),
   ownerId: z.string(),
-  /** The idempotency key of an upload that has had no answer. */
-  unansweredKey: z.string().nullable(),
+  /** An upload that has had no answer: its idempotency key, and the version that it was sent on top of. */
+  unanswered: z.object({ key: z.string(), knownVersion: z.int() }).nullable(),
   shared: z
     .object({
       code: codeSchema,
