@@ -1,6 +1,13 @@
 import type { LatLng } from '@route-map/core';
 import { readCities, type City } from '../geodata/cities.ts';
-import { MAX_RESULTS, nearnessScore, WHOLE_NAME_SCORE, type Candidate, type PlaceQuery } from './ranking.ts';
+import {
+  MAX_RESULTS,
+  NEAREST_SCORE,
+  nearnessScore,
+  WHOLE_NAME_SCORE,
+  type Candidate,
+  type PlaceQuery,
+} from './ranking.ts';
 import { regionOf, type Region } from './regions.ts';
 import { hasDigit, spellingsOf, wordsOf } from './words.ts';
 
@@ -56,19 +63,31 @@ function buildIndex(): void {
 function findNames(start: string, found: (city: IndexedCity, fit: number) => void): void {
   const lines = linesByStart.get(start.slice(0, 2)) ?? '';
   const typed = start.trimEnd().length;
-  for (let at = lines.indexOf(`\n${start}`); at !== -1; at = lines.indexOf(`\n${start}`, at + 1)) {
+  const sought = `\n${start}`;
+  for (let at = lines.indexOf(sought); at !== -1; at = lines.indexOf(sought, at + 1)) {
     const tab = lines.indexOf('\t', at);
     const number = Number(lines.slice(tab + 1, lines.indexOf('\n', tab)));
     const share = typed / (tab - at - 1);
-    const [whole, partial] = number > 0 ? [WHOLE_NAME_SCORE, share] : [WHOLE_NAME_SCORE - 0.7, share - 2];
-    found(cities[Math.abs(number) - 1]!, share === 1 ? whole : partial);
+    const fit = share === 1 ? WHOLE_NAME_SCORE : share;
+    const foreignPenalty = share === 1 ? 0.7 : 2;
+    found(cities[Math.abs(number) - 1]!, number > 0 ? fit : fit - foreignPenalty);
   }
 }
 
 /** The words are a city's name, or the start of one, and then perhaps its state and country. */
 export default function searchCities({ words: typed, near, wholeNames }: CityQuery): Candidate[] {
   if (cities.length === 0) buildIndex();
-  const scores = new Map<IndexedCity, number>();
+  let best: { city: IndexedCity; score: number }[] = [];
+  // A short prefix matches tens of thousands of names, so most are dismissed before their distance is known.
+  const consider = (city: IndexedCity, fit: number): void => {
+    const toBeat = best[MAX_RESULTS - 1]?.score ?? -Infinity;
+    if (city.sizeScore + fit + (near ? NEAREST_SCORE : 0) <= toBeat) return;
+    const score = city.sizeScore + fit + nearnessScore(city, near);
+    if (score <= toBeat || best.some((other) => other.city === city && other.score >= score)) return;
+    best = [...best.filter((other) => other.city !== city), { city, score }]
+      .sort((a, b) => b.score - a.score)
+      .slice(0, MAX_RESULTS);
+  };
   const withoutPostcode = typed.filter((word) => !(hasDigit(word) && word.length >= 4));
 
   for (const words of withoutPostcode.length < typed.length ? [typed, withoutPostcode] : [typed]) {
@@ -78,22 +97,15 @@ export default function searchCities({ words: typed, near, wholeNames }: CityQue
         const name = [first, ...words.slice(1, length)].join(' ');
         const whole = wholeNames || after.length > 0 || name.length < 2;
         findNames(whole ? `${name}\t` : name, (city, fit) => {
-          if (!after.every((word) => city.region.words.has(word))) return;
-          scores.set(city, Math.max(scores.get(city) ?? -Infinity, fit));
+          if (after.every((word) => city.region.words.has(word))) consider(city, fit);
         });
       }
     }
   }
-  return Array.from(scores, ([city, fit]) => ({
-    city,
-    score: city.sizeScore + fit + nearnessScore(city, near),
-  }))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, MAX_RESULTS)
-    .map(({ city: { name, region, lat, lng }, score }) => ({
-      lat,
-      lng,
-      label: `${name}, ${region.label}`,
-      score,
-    }));
+  return best.map(({ city: { name, region, lat, lng }, score }) => ({
+    lat,
+    lng,
+    label: `${name}, ${region.label}`,
+    score,
+  }));
 }

@@ -3,7 +3,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.ts';
 import type { PlaceQuery } from './ranking.ts';
 import { placeExtracts, places } from './tables.ts';
-import { queriesFor } from './terms.ts';
+import { likelyQueries, matchQuery } from './terms.ts';
 
 export type Extract = typeof placeExtracts.$inferSelect;
 export type StoredPlace = FoundPlace & { names: string[]; importance: number };
@@ -11,11 +11,11 @@ export type StoredPlace = FoundPlace & { names: string[]; importance: number };
 const ROWS_A_QUERY = 40;
 const ROWS_A_DELETE = 1000;
 
-export async function findPlaces(db: Database, query: PlaceQuery): Promise<StoredPlace[]> {
+async function takeFromEach(db: Database, tsqueries: string[]): Promise<StoredPlace[]> {
   // MATERIALIZED keeps the planner on the index: under a bare LIMIT it may bet on scanning the whole table.
   const { rows } = await db.execute<StoredPlace>(sql`
-    select distinct found.*
-    from jsonb_array_elements_text(${JSON.stringify(queriesFor(query))}::text::jsonb) as wanted,
+    select found.*
+    from jsonb_array_elements_text(${JSON.stringify(tsqueries)}::text::jsonb) as wanted,
     lateral (
       with matches as materialized (
         select lat, lng, label, names, importance from ${places} where terms @@ wanted::tsquery
@@ -23,6 +23,12 @@ export async function findPlaces(db: Database, query: PlaceQuery): Promise<Store
       select * from matches limit ${ROWS_A_QUERY}
     ) as found`);
   return rows;
+}
+
+/** A common word can match a million places, too many to rank. Then only the likeliest are taken. */
+export async function findPlaces(db: Database, query: PlaceQuery): Promise<StoredPlace[]> {
+  const some = await takeFromEach(db, [matchQuery(query.words)]);
+  return some.length < ROWS_A_QUERY ? some : [...some, ...(await takeFromEach(db, likelyQueries(query)))];
 }
 
 export async function chooseExtract(db: Database, sha256: string): Promise<Extract> {

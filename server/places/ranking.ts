@@ -13,9 +13,10 @@ export interface Candidate extends FoundPlace {
 }
 
 export const WHOLE_NAME_SCORE = 3;
+export const NEAREST_SCORE = 3.5;
 
 export function nearnessScore(place: LatLng, near: LatLng | undefined): number {
-  return near ? Math.max(0, 3.5 - 0.8 * Math.log10(1 + metresBetween(place, near) / 100)) : 0;
+  return near ? Math.max(0, NEAREST_SCORE - 0.8 * Math.log10(1 + metresBetween(place, near) / 100)) : 0;
 }
 
 /** One place is often mapped several times: as an outline and an entrance, or piece by piece. */

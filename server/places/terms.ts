@@ -52,21 +52,19 @@ function allWords(words: string[], mark: string): string {
     .join('&');
 }
 
-/**
- * A common word can match a million places, too many to rank. So a search takes a few from each of these
- * tsqueries: whole names, landmarks, matches in ever larger squares around `near`, and any others.
- */
-export function queriesFor({ words, near }: PlaceQuery): string[] {
-  const match = `(${(words.some(hasDigit) ? ['', ADDRESS] : ['']).map((mark) => allWords(words, mark)).join('|')})`;
+/** The tsquery for every place that has all the words. */
+export function matchQuery(words: string[]): string {
+  const marks = words.some(hasDigit) ? ['', ADDRESS] : [''];
+  return `(${marks.map((mark) => allWords(words, mark)).join('|')})`;
+}
+
+/** The tsqueries for the likeliest matches: whole names, landmarks, and those in ever larger squares around `near`. */
+export function likelyQueries({ words, near }: PlaceQuery): string[] {
   const steps = [-1, 0, 1];
   const around = (centre: LatLng, size: number): string[] =>
     steps.flatMap((up) =>
       steps.map((right) => squareOf({ lat: centre.lat + up * size, lng: centre.lng + right * size }, size)),
     );
-  return [
-    anyOf([wholeName(words)]),
-    `${match}&${anyOf([LANDMARK])}`,
-    ...(near ? GRIDS.map((size) => `${match}&${anyOf(around(near, size))}`) : []),
-    match,
-  ];
+  const narrowings = [[LANDMARK], ...(near ? GRIDS.map((size) => around(near, size)) : [])];
+  return [anyOf([wholeName(words)]), ...narrowings.map((terms) => `${matchQuery(words)}&${anyOf(terms)}`)];
 }
