@@ -1,6 +1,14 @@
 import { dequal } from 'dequal/lite';
 import { LIMITS } from '../map/limits.ts';
+import { PALETTE } from '../map/palette.ts';
 import type { Annotation, LatLng, MapContents } from '../map/schema.ts';
+
+const PLAIN = { text: '', text_color: PALETTE.Black, text_size: 'M', sign_size: 'M' } as const;
+
+export const NEW_ANNOTATIONS: Record<Annotation['kind'], Omit<Annotation, 'id' | keyof LatLng>> = {
+  sign: { ...PLAIN, kind: 'sign', sign_color: PALETTE.Yellow },
+  bubble: { ...PLAIN, kind: 'bubble', sign_color: PALETTE.White },
+};
 
 export function annotationRefusal({ annotations }: MapContents): string | null {
   return annotations.length < LIMITS.annotations

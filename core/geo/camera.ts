@@ -31,12 +31,17 @@ export function centreCamera(place: LatLng, zoom: number, { top, right, bottom, 
   return { ...shiftByPixels(place, { x: (right - left) / 2, y: (bottom - top) / 2 }, zoom), zoom };
 }
 
-export function fitCamera(places: readonly LatLng[], screen: Dimensions, insets: Insets): Camera {
+export function fitCamera(
+  places: readonly LatLng[],
+  screen: Dimensions,
+  insets: Insets,
+  maxZoom = CLOSEST_FIT_ZOOM,
+): Camera {
   if (places.length === 0) return WORLD_CAMERA;
   const bounds = worldBounds(toWorldPath(places));
   const room = innerBox(screen, insets);
   const scale = Math.min(room.width / bounds.width, room.height / bounds.height);
-  const zoom = clamp(Math.log2(scale / worldWidth(0)), 0, CLOSEST_FIT_ZOOM);
+  const zoom = clamp(Math.log2(scale / worldWidth(0)), 0, maxZoom);
   const middle = fromWorld({ x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 });
   return centreCamera(middle, zoom, insets);
 }

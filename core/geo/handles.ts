@@ -59,8 +59,7 @@ export function pickHandles(points: readonly LatLng[], viewport: Viewport): numb
 }
 
 /** Whether the start and the finish would hide each other, as on a loop or an out-and-back route. */
-export function endsMeet(points: readonly LatLng[], zoom: number): boolean {
-  if (points.length < 2) return false;
-  const { x, y } = offsetsFrom(points[0]!, zoom)(points.at(-1)!);
-  return Math.hypot(x, y) < HANDLE_SPACING / 3;
+export function endsMeet(start: LatLng, finish: LatLng, zoom: number): boolean {
+  const { x, y } = offsetsFrom(start, zoom)(finish);
+  return Math.hypot(x, y) < HANDLE_SPACING / 2;
 }

@@ -20,6 +20,11 @@ export function shareMessage(title: string, code: string, link: string): string 
   return `${title}\nRoute code: ${groupCode(code)}\n${link}`;
 }
 
+/** Whether a link names the computer that it is opened on, and so is of no use to anyone else. */
+export function isLocalLink(link: string): boolean {
+  return /^https?:\/\/(([^/:]+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])(:\d+)?\//i.test(link);
+}
+
 export type CodeReading = { code: string } | { problem: string };
 
 const SEPARATORS = /[\s\-_.,:;"'()<>\u00AD\u200B-\u200F\u2010-\u201F\u202A-\u202E\u2060-\u2069\u2212\u30FC]/g;
