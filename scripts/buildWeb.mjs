@@ -4,6 +4,7 @@ import { mkdir, mkdtemp, rename, rm, rmdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { APP_DIR, expo } from './expo.mjs';
+import { shrinkFonts } from './web/fonts.mjs';
 import { copyMapWorker } from './web/mapWorker.mjs';
 import { precompress } from './web/precompress.mjs';
 import { stampServiceWorker } from './web/serviceWorker.mjs';
@@ -28,6 +29,7 @@ const build = path.join(scratch, 'new');
 try {
   await expo(['export', '--platform', 'web', '--output-dir', build], { show: true });
   await rm(path.join(build, 'metadata.json'));
+  await shrinkFonts(build);
   await copyMapWorker(build);
   await stampServiceWorker(build);
   await precompress(build, values);
