@@ -1,4 +1,3 @@
-/* global __dirname */
 const { getDefaultConfig } = require('expo/metro-config');
 
 // Metro keeps all that a library exports. These parts of zod are large, and validation uses none of them.

@@ -23,17 +23,18 @@ export async function replaceHashedFile(build, file, contents, ending = path.ext
   await writeFile(path.join(build, renamed), contents);
 
   const [oldName, newName] = [path.basename(file), path.basename(renamed)];
-  for (let user; (user = await findUser(build, oldName));) {
+  for (let user; (user = await findText(build, (text) => text.includes(oldName)));) {
     const text = user.text.replaceAll(oldName, newName);
     if (HASH_AND_ENDING.test(user.file)) await replaceHashedFile(build, user.file, text);
     else await writeFile(path.join(build, user.file), text);
   }
 }
 
-async function findUser(build, name) {
+/** The first script or page whose text passes the test. */
+export async function findText(build, test) {
   for (const file of (await listFiles(build)).filter((other) => /\.(js|html)$/.test(other))) {
     const text = await readFile(path.join(build, file), 'utf8');
-    if (text.includes(name)) return { file, text };
+    if (test(text)) return { file, text };
   }
   return undefined;
 }

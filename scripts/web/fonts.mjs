@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import subsetFont from 'subset-font';
 import { APP_DIR, fromApp } from '../expo.mjs';
-import { listFiles, replaceHashedFile } from './files.mjs';
+import { findText, listFiles, replaceHashedFile } from './files.mjs';
 
 /** Latin with Vietnamese, Greek, Cyrillic and punctuation. A browser draws anything else in a font of its own. */
 const TEXT_RANGES = [
@@ -28,7 +28,7 @@ function textCodePoints() {
 }
 
 /** Each icon whose name stands in quotes in the app's code, or begins as a template such as `arrow-${side}` does. */
-function iconCodePoints() {
+function usedIcons() {
   const glyphs = fromApp(
     '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json',
   );
@@ -40,16 +40,26 @@ function iconCodePoints() {
     .join('\n');
   const quoted = new Set(code.match(/(?<=['"`])[\w-]+(?=['"`])/g));
   const starts = code.match(/(?<=`)[\w-]+-(?=\$\{)/g) ?? [];
-  return Object.keys(glyphs)
-    .filter((name) => quoted.has(name) || starts.some((start) => name.startsWith(start)))
-    .map((name) => glyphs[name]);
+  const isUsed = (name) => quoted.has(name) || starts.some((start) => name.startsWith(start));
+  return Object.fromEntries(Object.entries(glyphs).filter(([name]) => isUsed(name)));
+}
+
+/** The minified table of all 2,000 icon names. */
+const ICON_TABLE = /\{123:\d+,360:\d+,[^}]+\}/;
+
+async function shrinkIconTable(build, icons) {
+  const script = await findText(build, (text) => ICON_TABLE.test(text));
+  if (!script) throw new Error('The table of icon names is not in the bundle. Update ICON_TABLE.');
+  await replaceHashedFile(build, script.file, script.text.replace(ICON_TABLE, JSON.stringify(icons)));
 }
 
 /** The fonts come whole, and would outweigh the app. */
 export async function shrinkFonts(build) {
+  const icons = usedIcons();
+  await shrinkIconTable(build, icons);
   for (const file of (await listFiles(build)).filter((name) => name.endsWith('.ttf'))) {
     const [codePoints, keepFeatures] = file.includes('MaterialIcons')
-      ? [iconCodePoints(), []]
+      ? [Object.values(icons), []]
       : [textCodePoints(), TEXT_FEATURES];
     const font = await subsetFont(
       await readFile(path.join(build, file)),

@@ -41,11 +41,11 @@ const WORLD_SHAPES: LayerSpecification[] = [
     type: 'line',
     source: 'world',
     'source-layer': 'borders',
-    maxzoom: FADE.end,
+    maxzoom: FADE.start,
     paint: {
       'line-color': COLOURS.border,
       'line-width': ['interpolate', ['linear'], ['zoom'], 1, 0.5, 8, 1.4],
-      'line-opacity': ['interpolate', ['linear'], ['zoom'], FADE.start, 1, FADE.end, 0],
+      'line-opacity': ['interpolate', ['linear'], ['zoom'], FADE.start - 1, 1, FADE.start, 0],
     },
   },
 ];
