@@ -13,19 +13,18 @@ import { WORLD_MAX_ZOOM } from './tile.ts';
 const FADE = { start: 9.5, end: 11 };
 
 const WORLD_SHAPES: LayerSpecification[] = [
+  // The sea comes with the tiles, so that where they are missing, as when offline, a route is not out at sea.
+  { id: 'blank', type: 'background', paint: { 'background-color': COLOURS.land } },
   {
     id: 'sea',
-    type: 'background',
+    type: 'fill',
+    source: 'world',
+    'source-layer': 'sea',
+    maxzoom: FADE.end,
     paint: {
-      'background-color': [
-        'interpolate',
-        ['linear'],
-        ['zoom'],
-        FADE.start,
-        COLOURS.water,
-        FADE.end,
-        COLOURS.land,
-      ],
+      'fill-color': COLOURS.water,
+      'fill-antialias': false,
+      'fill-opacity': ['interpolate', ['linear'], ['zoom'], FADE.start, 1, FADE.end, 0],
     },
   },
   {

@@ -10,6 +10,20 @@ const EXTENT = 4096;
 const DETAILED_FROM_ZOOM = 5;
 const CITIES_FROM_ZOOM = 3;
 const CITIES_A_TILE = 20;
+/** The whole tile, for the land to be drawn on. */
+const SEA: Feature = {
+  type: 3,
+  tags: {},
+  geometry: [
+    [
+      [0, 0],
+      [EXTENT, 0],
+      [EXTENT, EXTENT],
+      [0, EXTENT],
+      [0, 0],
+    ],
+  ],
+};
 
 function lazy<Value>(make: () => Value): () => Value {
   let value: Value | undefined;
@@ -61,5 +75,10 @@ export default function cutWorldTile({ z, x, y }: TileAddress): Uint8Array {
     { features: index.getTile(z, x, y)?.features ?? [] },
   ]);
   const cities = { features: citiesIn({ z, x, y }) };
-  return gzipSync(fromGeojsonVt({ ...Object.fromEntries(layers), cities }, { version: 2, extent: EXTENT }));
+  return gzipSync(
+    fromGeojsonVt(
+      { ...Object.fromEntries(layers), cities, sea: { features: [SEA] } },
+      { version: 2, extent: EXTENT },
+    ),
+  );
 }
