@@ -12,13 +12,14 @@ const ROWS_A_QUERY = 40;
 const ROWS_A_DELETE = 1000;
 
 async function takeFromEach(db: Database, tsqueries: string[]): Promise<StoredPlace[]> {
+  const wanted = tsqueries.map((text) => sql`${text}::text::tsquery`);
   // MATERIALIZED keeps the planner on the index: under a bare LIMIT it may bet on scanning the whole table.
   const { rows } = await db.execute<StoredPlace>(sql`
     select found.*
-    from jsonb_array_elements_text(${JSON.stringify(tsqueries)}::text::jsonb) as wanted,
+    from unnest(array[${sql.join(wanted, sql`, `)}]) as wanted,
     lateral (
       with matches as materialized (
-        select lat, lng, label, names, importance from ${places} where terms @@ wanted::tsquery
+        select lat, lng, label, names, importance from ${places} where terms @@ wanted
       )
       select * from matches limit ${ROWS_A_QUERY}
     ) as found`);
