@@ -1,4 +1,6 @@
 import { fileURLToPath } from 'node:url';
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 type Rows<Row> = { rows: Row[] };
@@ -19,3 +21,13 @@ export interface OpenDatabase {
 }
 
 export const MIGRATIONS = { migrationsFolder: fileURLToPath(new URL('./migrations', import.meta.url)) };
+
+/** An older release could damage tables that it does not know the shape of. */
+export async function refuseNewerFormat(db: Database): Promise<void> {
+  const newestKnown = readMigrationFiles(MIGRATIONS).at(-1)!.folderMillis;
+  const { rows } = await db.execute(
+    sql`select id from drizzle.__drizzle_migrations where created_at > ${newestKnown}`,
+  );
+  if (rows.length > 0)
+    throw new Error('a newer release has used this database. Run that release, or restore a backup.');
+}

@@ -2,7 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS, type Database, type OpenDatabase } from './database.ts';
+import { MIGRATIONS, refuseNewerFormat, type Database, type OpenDatabase } from './database.ts';
 
 const MIGRATION_LOCK = 0x726f757465;
 
@@ -41,5 +41,6 @@ export async function openPostgres(url: string, onLost: (error: Error) => void):
       client.release();
     }
   };
+  await refuseNewerFormat(db as unknown as Database);
   return { db: db as unknown as Database, close: () => pool.end() };
 }

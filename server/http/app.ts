@@ -8,6 +8,7 @@ import { requireBearer } from '../accounts/bearer.ts';
 import { accountRoutes, signInRoute } from '../accounts/routes.ts';
 import { basemapRoutes } from '../basemap/routes.ts';
 import type { Log } from '../log.ts';
+import { placesRoutes } from '../places/routes.ts';
 import type { Services } from '../services.ts';
 import type { Settings } from '../settings.ts';
 import { makerRoutes } from '../snapshots/makerRoutes.ts';
@@ -90,5 +91,6 @@ export async function addRoutes(app: FastifyInstance, services: Services): Promi
     await signedIn.register(accountRoutes, services);
     await signedIn.register(makerRoutes, services);
     await signedIn.register(recipientRoutes, services);
+    await signedIn.register(placesRoutes, { db, placesFile: settings.PLACES });
   });
 }

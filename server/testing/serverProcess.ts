@@ -37,8 +37,8 @@ export async function startServerProcess(
   env: Env = {},
   nodeArgs = [join(projectRoot(), 'server', 'main.ts')],
 ): Promise<ServerProcess> {
-  const { PATH, SystemRoot, TMPDIR } = process.env;
-  let settings: Env = { PATH, SystemRoot, TMPDIR, PORT: '0', DATA_DIR: 'memory://', ...env };
+  const system = Object.entries(process.env).filter(([name]) => /^(PATH|SystemRoot|TMPDIR)$/i.test(name));
+  let settings: Env = { ...Object.fromEntries(system), PORT: '0', DATA_DIR: 'memory://', ...env };
   let output = '';
   let child: ChildProcess;
   let ended: Promise<number | null>;
