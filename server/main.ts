@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';

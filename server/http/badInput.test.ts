@@ -10,7 +10,7 @@ import { afterEach, expect, test } from 'vitest';
 import { outcome, succeeded, Viewer } from '../testing/client.ts';
 import { onEachDatabase, ROUNDS } from '../testing/suite.ts';
 
-const RUNS = { numRuns: 250 * ROUNDS, endOnFailure: true };
+const RUNS = { seed: Number(process.env.SEED ?? 1), numRuns: 250 * ROUNDS, endOnFailure: true };
 const TIME = { timeout: 120_000 * ROUNDS };
 
 const oddText = fc.oneof(

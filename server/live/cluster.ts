@@ -1,4 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
 import { createPool } from '../db/postgres.ts';
 import type { Log } from '../log.ts';
 import { repeat } from '../repeat.ts';
@@ -19,17 +20,22 @@ export interface Cluster {
 /** Links this process to the others that use the same PostgreSQL. */
 export function joinCluster(url: string, log: Log): Cluster {
   let membershipChecksDue = 0;
+  let closed = false;
   let stopWatching = async (): Promise<void> => {};
   const report = (err: unknown): void => log.warn({ err }, 'The link to other processes failed');
 
-  // One connection listens. A single other one carries all messages, which keeps them in order.
-  const pool = createPool(
-    { connectionString: url, application_name: 'route-map-adapter', max: 2 },
-    (error) => {
+  const config = { connectionString: url, application_name: 'route-map-adapter', max: 1 };
+  // A single connection carries all messages, which keeps them in order.
+  const messages = createPool(config, report);
+  const listening = createPool(config, report);
+  // The adapter never gives a lost connection back, and would then wait for a free one for ever.
+  listening.on('connect', (client) =>
+    client.once('end', () => {
       membershipChecksDue = CHECKS_AFTER_LOSS;
-      report(error);
-    },
+      if (!closed) client.release(true);
+    }),
   );
+  const pool = { query: messages.query.bind(messages), connect: () => listening.connect() } as Pool;
 
   return {
     adapter: createAdapter(pool, { errorHandler: report }),
@@ -45,8 +51,11 @@ export function joinCluster(url: string, log: Log): Cluster {
       stopWatching = repeat(CHECK_PAUSE_MS, check, report);
     },
     async close() {
+      closed = true;
       await stopWatching();
-      await pool.end();
+      // Not awaited: the adapter keeps a connection that it was still opening when it was closed.
+      void listening.end();
+      await messages.end();
     },
   };
 }

@@ -38,7 +38,13 @@ export async function startServerProcess(
   nodeArgs = [join(projectRoot(), 'server', 'main.ts')],
 ): Promise<ServerProcess> {
   const system = Object.entries(process.env).filter(([name]) => /^(PATH|SystemRoot|TMPDIR)$/i.test(name));
-  let settings: Env = { ...Object.fromEntries(system), PORT: '0', DATA_DIR: 'memory://', ...env };
+  let settings: Env = {
+    ...Object.fromEntries(system),
+    NODE_COMPILE_CACHE: join(projectRoot(), 'node_modules', '.cache', 'server'),
+    PORT: '0',
+    DATA_DIR: 'memory://',
+    ...env,
+  };
   let output = '';
   let child: ChildProcess;
   let ended: Promise<number | null>;
