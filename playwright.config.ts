@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './server/testing/chromium.ts';
+import { CHROMIUM } from './server/testing/chromium.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -11,7 +11,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: CHROMIUM,
       args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
     },
   },
