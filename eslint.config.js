@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'bench/**'];
 
@@ -9,7 +9,7 @@ export default defineConfig(
   expo,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescript.configs.recommended.map(({ rules = {} }) => ({ rules }))],
+    extends: [typescript.recommended.map(({ rules = {} }) => ({ rules }))],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -79,7 +79,10 @@ export class Device {
   /** The corners of the drawn line, in screen pixels. */
   async line(): Promise<Spot[]> {
     const path = await this.byId('route-line').locator('path').last().getAttribute('d');
-    return [...(path ?? '').matchAll(/(-?\d+) (-?\d+)/g)].map(([, x, y]) => [Number(x) / 100, Number(y) / 100]);
+    return [...(path ?? '').matchAll(/(-?\d+) (-?\d+)/g)].map(([, x, y]) => [
+      Number(x) / 100,
+      Number(y) / 100,
+    ]);
   }
 }
 
