@@ -21,4 +21,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/testing/startSharedServer.ts',
+  globalTeardown: '<rootDir>/testing/stopSharedServer.ts',
+  testTimeout: 60_000,
+};

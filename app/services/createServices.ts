@@ -2,8 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import { configuredServerUrl } from '../config/server';
 import { TIMING, type Timing } from '../config/timing';
 import type { ConnectionState } from '../stores/connectionStore';
-import { readRecoveryKey, writeRecoveryKey } from './account/recoveryKey';
 import { createSession } from './account/session';
+import { createUserData, type UserData } from './account/userData';
 import { createApi, type Api } from './api/api';
 import { createHttp } from './api/http';
 import { createDevice } from './device/createDevice';
@@ -18,7 +18,7 @@ import { createOutbox } from './maps/outbox';
 import { createOwnMaps, type OwnMaps } from './maps/ownMaps';
 import { createReceivedMaps } from './maps/receivedMaps';
 import { createReceiving, type Receiving } from './maps/receiving';
-import { createSharing, type Sharing, type UploadedMap } from './maps/sharing';
+import { createSharing, type Sharing } from './maps/sharing';
 import { createUploads } from './maps/uploads';
 import { createLocalGateway } from './push/gateway';
 import { createNotifications, type MapNotifications } from './push/notifications';
@@ -33,14 +33,7 @@ export interface Services {
   sharing: Sharing;
   received: Receiving;
   connection: { store: StoreApi<ConnectionState>; retry(): Promise<void> };
-  session: {
-    /** In groups of four, ready to show. */
-    recoveryKey(): Promise<string>;
-    /** Takes a key as typed or pasted, and gives all uploaded maps, for `sharing.restore`. A mistake is `invalid`. */
-    enterRecoveryKey(typed: string): Promise<UploadedMap[]>;
-    /** The server first, then the device: offline it deletes nothing. The app goes on as a new user. */
-    deleteEverything(): Promise<void>;
-  };
+  session: UserData;
   notifications: MapNotifications;
   api: Pick<Api, 'geocode'>;
   preferences: DevicePreferences;
@@ -110,6 +103,15 @@ export function createServices({
     if (!connection.store.getState().live) throw offlineError();
   }
 
+  async function eraseDevice(): Promise<void> {
+    await Promise.all(collections.map(({ clear }) => clear()));
+    await session.startAfresh();
+    await preferences.flush();
+    await device.small.clear();
+    preferences.forgetAll();
+    await notifications.refresh();
+  }
+
   return {
     ownMaps,
     sharing,
@@ -118,6 +120,7 @@ export function createServices({
     notifications,
     api,
     preferences,
+    session: createUserData({ api, session, connection, sharing, eraseDevice }),
 
     async start() {
       try {
@@ -143,41 +146,6 @@ export function createServices({
       subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
       connection.stop();
       await saveAll();
-    },
-
-    session: {
-      async recoveryKey() {
-        const [own, ...entered] = await session.accounts();
-        // Once a key has been entered, new maps go to it. The device's own secret matters only if it has maps too.
-        const ownHasMaps =
-          entered.length === 0 ||
-          (await api.listUploads(own).then(
-            ({ length }) => length > 0,
-            () => true,
-          ));
-        return writeRecoveryKey([...(ownHasMaps ? [own] : []), ...entered].map(({ secret }) => secret));
-      },
-
-      async enterRecoveryKey(typed) {
-        await session.adopt(readRecoveryKey(typed));
-        return sharing.listUploaded();
-      },
-
-      async deleteEverything() {
-        // Stopped first, or the channel would sign in again as soon as its user is gone.
-        connection.stop();
-        try {
-          for (const account of await session.accounts()) await api.deleteUser(account);
-          await Promise.all(collections.map(({ clear }) => clear()));
-          await session.startAfresh();
-          await preferences.flush();
-          await device.small.clear();
-          preferences.forgetAll();
-          await notifications.refresh();
-        } finally {
-          connection.start();
-        }
-      },
     },
   };
 }

@@ -59,6 +59,7 @@ export class Phone {
   /** Ends the app with no warning: what it has not written yet is lost. */
   kill() {
     this.run.alive = false;
+    // Ends its timers and its socket. Its last writes go nowhere.
     void this.services.stop();
     this.network.dropConnections();
     this.prepareRun();
@@ -111,7 +112,7 @@ export class Phone {
 export async function createPhone(serverUrl: string, options: PhoneOptions = {}) {
   const phone = new Phone(await new Network(serverUrl).open(), options);
   afterThisTest(async () => {
-    phone.kill();
+    await phone.quit();
     await phone.network.close();
   });
   return phone;

@@ -45,3 +45,28 @@ export async function watch(phone: Phone, code: string) {
   await phone.services.received.open(code);
   await untilViewed(phone, code, { live: true });
 }
+
+/** The server carries out the calls that start like this, but its answers never arrive. Gives the way back. */
+export function loseReplies(phone: Phone, start: string) {
+  phone.network.onReply = (call) => (call.startsWith(start) ? 'lose' : undefined);
+  return () => void (phone.network.onReply = () => {});
+}
+
+/** Holds back the answer to the next call that starts like this. Resolves, once it is held, with its release. */
+export function holdReply(phone: Phone, start: string) {
+  return new Promise<() => void>((held) => {
+    phone.network.onReply = (call) => {
+      if (!call.startsWith(start)) return;
+      phone.network.onReply = () => {};
+      return new Promise<void>((release) => held(release));
+    };
+  });
+}
+
+export const downloads = (phone: Phone) => phone.network.calls.filter((call) => call.includes('/by-code/'));
+
+export function untilRecipients(maker: Phone, recipients: number) {
+  return until(async () =>
+    expect(await maker.services.sharing.listUploaded()).toMatchObject([{ recipients }]),
+  );
+}

@@ -1,9 +1,11 @@
 import { startServerProcess, type ServerProcess } from '../../server/testing/serverProcess';
 
-/** Runs the real server, on an in-memory database, for the tests of one file. */
+/** The real server, on an in-memory database: the run's shared one, or with `env` one of this file's own. */
 export function serverForThisFile(env?: Record<string, string>) {
-  const server = {} as ServerProcess;
-  beforeAll(async () => void Object.assign(server, await startServerProcess(env)));
-  afterAll(() => server.kill());
+  const server = { url: process.env.SHARED_SERVER_URL } as ServerProcess;
+  if (env) {
+    beforeAll(async () => void Object.assign(server, await startServerProcess(env)));
+    afterAll(() => server.kill());
+  }
   return server;
 }

@@ -27,15 +27,18 @@ export function isLocalLink(link: string): boolean {
 
 export type CodeReading = { code: string } | { problem: string };
 
-const SEPARATORS = /[\s\-_.,:;"'()<>\u00AD\u200B-\u200F\u2010-\u201F\u202A-\u202E\u2060-\u2069\u2212\u30FC]/g;
-const IN_LINK = /\/M\/([0-9A-Z]{4}(?:-|%20)?[0-9A-Z]{4})(?![0-9A-Z])/g;
-const AFTER_LABEL = /CODE(?: IS|:)\s*([0-9A-Z]{4}[ -]?[0-9A-Z]{4})(?![0-9A-Z])/g;
+/** Spaces, punctuation, invisible marks, and the dash of a Japanese keyboard. */
+const SEPARATORS =
+  /[\s\-_.,:;!?#*`"'()<>[\]\u00AB\u00AD\u00BB\u200B-\u200F\u2010-\u201F\u202A-\u202E\u2060-\u2069\u2212\u3001-\u3011\u30FC]/g;
+/** In a link, or after a label. */
+const EMBEDDED =
+  /(?:\/M\/|ROUTE CODE:?\s*|CODE(?: IS:?|:)\s*)([0-9A-Z]{4}(?:[ -]|%20)?[0-9A-Z]{4})(?![0-9A-Z])/g;
 
 /** Takes a code as people type or paste it: alone, in a link, or in the whole shared message. */
 export function readCode(input: string): CodeReading {
   const text = input.normalize('NFKC').toUpperCase();
   // The last match, because a shared message starts with a title that may hold anything.
-  const embedded = ([...text.matchAll(IN_LINK)].pop() ?? [...text.matchAll(AFTER_LABEL)].pop())?.[1];
+  const embedded = [...text.matchAll(EMBEDDED)].pop()?.[1];
   const characters = Array.from((embedded ?? text).replace('%20', '').replace(SEPARATORS, ''));
 
   if (characters.length > 2 * CODE_LENGTH) return { problem: 'There is no route code in that text.' };

@@ -19,12 +19,20 @@ export function createBrowserNotifier(): Notifier {
 
     async show({ code, version, title, body }) {
       // Two tabs that hear of one upload give it the same tag, and so share one notification.
-      const notification = new Notification(title, { body, tag: `${code}/${version}` });
-      notification.onclick = () => {
-        window.focus();
-        notification.close();
-        taps.emit(code);
-      };
+      const options = { body, tag: `${code}/${version}`, data: { code } };
+      try {
+        const notification = new Notification(title, options);
+        notification.onclick = () => {
+          window.focus();
+          notification.close();
+          taps.emit(code);
+        };
+      } catch (error) {
+        // Phones' browsers show notifications only through the service worker, which then gets the tap.
+        const worker = await navigator.serviceWorker.getRegistration();
+        if (!worker) throw error;
+        await worker.showNotification(title, options);
+      }
     },
 
     onTap: taps.listen,

@@ -35,6 +35,8 @@ interface Track {
   live: boolean;
   /** The highest version that a push has named. */
   promised: number;
+  /** The server has been behind the copy, so its version numbers may now mean other contents: no patches. */
+  rewound: boolean;
   /** The newest check. Older ones no longer speak for the map. */
   run?: Promise<void>;
 }
@@ -62,7 +64,8 @@ export function createFollower({
     }
   }
 
-  async function bringUpToDate(code: string): Promise<void> {
+  async function bringUpToDate(code: string, track: Track): Promise<void> {
+    const heldBefore = maps.versionOf(code);
     let reply = await channel.join(code);
     if ('error' in reply && reply.error === 'not_subscribed') {
       await withinBudget(code, code in maps.store.getState().opened, () => download(code));
@@ -70,15 +73,18 @@ export function createFollower({
       reply = await channel.join(code);
     }
     if ('error' in reply) throw offlineError();
-    if (reply.version > maps.versionOf(code)) await download(code);
+    if (reply.version < heldBefore) track.rewound = true;
+    if (reply.version <= maps.versionOf(code)) return;
+    await download(code);
     if (tracks.has(code) && reply.version > maps.versionOf(code)) throw offlineError();
+    track.rewound = false;
   }
 
   function check(code: string): void {
     const track = tracks.get(code);
     if (!track || !connection.store.getState().live) return;
     track.timer.cancel();
-    const run = (track.run = bringUpToDate(code).then(
+    const run = (track.run = bringUpToDate(code, track).then(
       () => {
         if (track.run !== run) return;
         Object.assign(track, { failures: 0, live: true });
@@ -122,14 +128,16 @@ export function createFollower({
       const timer = createTimer(() => {
         if (!track.live || track.promised > maps.versionOf(code)) check(code);
       });
-      const track: Track = { timer, failures: 0, live: false, promised: 0 };
+      const track: Track = { timer, failures: 0, live: false, promised: 0, rewound: false };
       tracks.set(code, track);
       restart(code, track);
     }
   }
 
   async function takeUpdate(event: UpdateEvent): Promise<void> {
-    if (tracks.has(event.code) && (await maps.accept(event)) === 'gap') check(event.code);
+    const track = tracks.get(event.code);
+    if (!track) return;
+    if ((track.rewound && 'patch' in event) || (await maps.accept(event)) === 'gap') check(event.code);
   }
 
   maps.store.subscribe(({ summaries, damaged }, before) => {

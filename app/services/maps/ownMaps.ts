@@ -84,6 +84,7 @@ export function createOwnMaps(device: Device, preferences: DevicePreferences, ti
       if (leftOver) void add({ title, contents: leftOver, hasChanges: true, remote: null });
       return map;
     },
+    editsOutliveDeletion: true,
     onListing: (listing) => store.setState(listing),
     onDocument: (id) => show(id),
   });

@@ -73,6 +73,7 @@ export function createReceivedMaps(
       seenVersion: Math.max(mine.seenVersion, theirs.seenVersion),
       removed: mine.removed || theirs.removed,
     }),
+    editsOutliveDeletion: false,
     onListing: (listing) => store.setState(listing),
     onDocument: (code) => show(code),
   });

@@ -77,8 +77,8 @@ export function createReceiving(parts: ReceivingParts): Receiving {
     },
 
     async remove(code) {
-      await outbox.add('unsubscribe', code);
       await maps.remove(code);
+      await outbox.add('unsubscribe', code);
       void outbox.send();
     },
   };

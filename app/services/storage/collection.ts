@@ -18,6 +18,8 @@ interface CollectionOptions<Doc, Summary> {
   summarise(doc: Doc, key: string): Summary;
   /** Joins this tab's document with the one that another tab has stored. Both began as `base`. */
   reconcile(versions: { base: Doc; mine: Doc; theirs: Doc }): Doc;
+  /** Whether unsaved changes bring back a document that another tab has deleted. */
+  editsOutliveDeletion: boolean;
   onListing(listing: { summaries: Summary[]; damaged: string[]; saveError: string | null }): void;
   /** A document in memory has changed, or is gone. */
   onDocument(key: string): void;
@@ -105,7 +107,8 @@ export function createCollection<Doc, Summary extends { updatedAt: number }>(
       return { revision: entries.get(key)?.revision ?? 0, text: null };
     });
     const entry = entries.get(key) ?? { revision: 0, summary: null };
-    if (!stored && !isUnsaved(entry)) return forget(key);
+    const mustStay = isUnsaved(entry) && (entry.revision === 0 || options.editsOutliveDeletion);
+    if (!stored && !mustStay) return forget(key);
     if (entry.doc && entry.revision === stored?.revision) return;
 
     const theirs = parseStored(stored?.text ?? null, options.schema);
@@ -136,7 +139,7 @@ export function createCollection<Doc, Summary extends { updatedAt: number }>(
     if (!entry) return;
     const failedBefore = entry.failure;
     try {
-      while (isUnsaved(entry)) {
+      while (entries.has(key) && isUnsaved(entry)) {
         const { doc, revision } = entry;
         list(key);
         if (await shelf.write(key, JSON.stringify(doc), revision)) {
