@@ -28,6 +28,12 @@ self.addEventListener('fetch', (event) => {
   }
 });
 
+// A phone's browser shows notifications through this worker, so their taps arrive here.
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(self.clients.openWindow(`/m/${event.notification.data.code}`));
+});
+
 async function install() {
   await (await caches.open(APP_CACHE)).addAll(RELEASE.files);
   await (await caches.open(BASEMAP_CACHE)).add(BASEMAP_CONFIG);

@@ -61,10 +61,10 @@ test.each([
   expect(readCoordinates(text)).toBeNull();
 });
 
-test('reads back any position written in decimal degrees', () => {
+test('reads back any position written in decimal degrees', async () => {
   const degrees = (limit) =>
     fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((millionths) => millionths / 1e6);
-  fc.assert(
+  await fc.assert(
     fc.property(degrees(90), degrees(180), fc.constantFrom(',', ', ', ' ', '; '), (lat, lng, gap) => {
       expect(readCoordinates(lat.toFixed(6) + gap + lng.toFixed(6))).toEqual({ lat, lng });
     }),

@@ -4,8 +4,6 @@ import {
   offsetsFrom,
   screenProjection,
   surroundings,
-  worldWidth,
-  toWorld,
   type Pixel,
   type Viewport,
 } from './projection.ts';
@@ -32,14 +30,13 @@ export function nearestWithinReach(places: readonly LatLng[], tap: LatLng, zoom:
 export function pickHandles(points: readonly LatLng[], viewport: Viewport): number[] {
   const project = screenProjection(viewport);
   const nearby = surroundings(viewport);
-  const scale = worldWidth(viewport.camera.zoom);
+  const offsetOf = offsetsFrom(points[0] ?? viewport.camera, viewport.camera.zoom);
   const last = points.length - 1;
   const taken = new Map<number, Pixel[]>();
 
   const cellKey = (column: number, row: number): number => (column * 92_821 + row) | 0;
   const claimRoom = (index: number, isForced: boolean): boolean => {
-    const world = toWorld(points[index]!);
-    const spot = { x: world.x * scale, y: world.y * scale };
+    const spot = offsetOf(points[index]!);
     const [column, row] = [Math.floor(spot.x / HANDLE_SPACING), Math.floor(spot.y / HANDLE_SPACING)];
     const isClose = ({ x, y }: Pixel): boolean => (x - spot.x) ** 2 + (y - spot.y) ** 2 < HANDLE_SPACING ** 2;
     for (let neighbour = 0; neighbour < 9 && !isForced; neighbour++) {

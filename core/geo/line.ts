@@ -93,7 +93,7 @@ const SHORTEST_LEG_WITH_OWN_ARROW = 44;
 const MOST_ARROWS = 40;
 // Off centre, so that the two arrows of an out-and-back leg do not cover each other.
 const ARROW_PHASE = 0.4;
-const ARROW_ARM = 2.4;
+const ARROW_ARM = 2.8;
 
 /** Small chevrons that point the way along the route, each as a line of three places. */
 export function directionArrows(places: readonly LatLng[], viewport: Viewport): LatLng[][] {

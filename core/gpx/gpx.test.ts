@@ -121,8 +121,8 @@ describe('simplifying', () => {
     expect([contents.points.length, notices]).toEqual([500, []]);
   });
 
-  test('a long walk keeps its ends, its order and nearly all its length', () => {
-    fc.assert(
+  test('a long walk keeps its ends, its order and nearly all its length', async () => {
+    await fc.assert(
       fc.property(fc.integer({ min: 501, max: 1200 }), fc.nat(), (count, seed) => {
         const file = readGpx(writeGpx('Walk', sampleContents({ points: count, seed })));
         const { contents, notices } = gpxToMap(file, file.choices[0], randomUUID);
@@ -168,7 +168,7 @@ describe('export', () => {
     expect(readGpx(withSign('Fish & Chips <2>')).waypoints[0].name).toBe('Fish & Chips <2>');
   });
 
-  test('any text comes back', () => {
+  test('any text comes back', async () => {
     const piece = fc.constantFrom(
       '&amp;',
       '&#65;',
@@ -184,7 +184,7 @@ describe('export', () => {
       'مخرج',
       '𠮷',
     );
-    fc.assert(
+    await fc.assert(
       fc.property(fc.string({ unit: piece, minLength: 1 }), (text) => {
         expect(readGpx(withSign(text)).waypoints[0].name).toBe(text);
       }),

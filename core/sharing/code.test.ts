@@ -6,10 +6,10 @@ const codes = fc
   .array(fc.nat(30), { minLength: 8, maxLength: 8 })
   .map((digits) => generateCode(() => digits.pop()!));
 
-test('the alphabet has 31 characters, and none that is easily misread', () => {
+test('the alphabet has 31 characters, and none that is easily misread', async () => {
   expect(new Set(CODE_ALPHABET).size).toBe(31);
   expect(CODE_ALPHABET).not.toMatch(/[0O1IL]/);
-  fc.assert(fc.property(codes, (code) => codeSchema.safeParse(code).success));
+  await fc.assert(fc.property(codes, (code) => codeSchema.safeParse(code).success));
 });
 
 test.each([
@@ -36,12 +36,12 @@ test.each([
   'Route code ABCD 2345',
 ])('reads %j', (typed) => expect(readCode(typed)).toEqual({ code: 'ABCD2345' }));
 
-test('reads the shared message whatever its title holds, with or without its link', () => {
+test('reads the shared message whatever its title holds, with or without its link', async () => {
   const titles = fc.oneof(
     fc.string({ unit: 'grapheme', maxLength: 60 }),
     fc.constantFrom('Code: WXYZ 6789', 'Replaces /m/WXYZ6789'),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(codes, titles, fc.boolean(), (code, title, hasLink) => {
       const message = shareMessage(title, code, hasLink ? `https://maps.example.org/m/${code}` : '');
       expect(readCode(message)).toEqual({ code });
@@ -49,8 +49,8 @@ test('reads the shared message whatever its title holds, with or without its lin
   );
 });
 
-test('reads every code as it is shown', () => {
-  fc.assert(
+test('reads every code as it is shown', async () => {
+  await fc.assert(
     fc.property(codes, (code) => void expect(readCode(groupCode(code).toLowerCase())).toEqual({ code })),
   );
   expect(readCode('CODE 2345')).toEqual({ problem: expect.stringContaining('“O”') });
@@ -67,8 +67,8 @@ test.each([
   ['See you at the station at ten', 'There is no route code in that text.'],
 ])('explains %j', (typed, problem) => expect(readCode(typed)).toEqual({ problem }));
 
-test('whatever is typed gives a valid code or a problem', () => {
-  fc.assert(
+test('whatever is typed gives a valid code or a problem', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (typed) => {
       const reading = readCode(typed);
       return 'problem' in reading || codeSchema.safeParse(reading.code).success;

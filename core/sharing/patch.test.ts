@@ -37,8 +37,8 @@ const payloads = fc.record(
   { noNullPrototype: true },
 );
 
-test('applying a patch gives exactly the uploaded title and payload, and leaves its base alone', () => {
-  fc.assert(
+test('applying a patch gives exactly the uploaded title and payload, and leaves its base alone', async () => {
+  await fc.assert(
     fc.property(payloads, payloads, text, (base, next, title) => {
       const before = structuredClone(base);
       const { event } = overTheWire(base, next, title);
@@ -56,13 +56,13 @@ test('items and lists that did not change keep their identity', () => {
   expect(patched.camera).toBe(pool.camera);
 });
 
-test('moving or inserting one point in a full map costs at most 500 bytes', () => {
+test('moving or inserting one point in a full map costs at most 500 bytes', async () => {
   const full = sampleContents(FULL_MAP);
   const offset = fc.record({
     x: fc.integer({ min: -5000, max: 5000 }),
     y: fc.integer({ min: -5000, max: 5000 }),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(499), offset, fc.boolean(), (index, by, isInsertion) => {
       const point = full.points[index]!;
       const base = toPayload({

@@ -2,7 +2,8 @@ import { test as base, expect, type BrowserContextOptions } from '@playwright/te
 import { startServerProcess, type ServerProcess } from '../../server/testing/serverProcess.ts';
 import { Device } from './device.ts';
 
-export const { SAMPLE_DATA, WEB_DIR } = process.env;
+export const SAMPLE_DATA = process.env.SAMPLE_DATA;
+export const WEB_DIR = process.env.WEB_DIR;
 export const MONACO = { latitude: 43.7365, longitude: 7.4205 };
 
 interface Fixtures {

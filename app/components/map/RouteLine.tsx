@@ -9,7 +9,10 @@ const CASED_LINE = [
   { color: colors.surface, width: 8 },
   { color: colors.route, width: 5 },
 ];
-const ARROW = [{ color: colors.surface, width: 1.8 }];
+const ARROW = [
+  { color: colors.route, width: 5 },
+  { color: colors.surface, width: 1.8 },
+];
 
 export const RouteLine = memo(function RouteLine({ points }: { points: readonly LatLng[] }): ReactElement {
   const arrows = directionArrows(points, useViewport());

@@ -2,11 +2,11 @@
 export const LAYERS = {
   line: 1,
   arrows: 3,
-  halo: 4,
-  annotation: 5,
-  badge: 6,
-  point: 7,
-  routeEnd: 8,
-  selectedPoint: 9,
-  position: 10,
+  halo: 5,
+  annotation: 6,
+  badge: 7,
+  point: 8,
+  routeEnd: 9,
+  selectedPoint: 10,
+  position: 11,
 } as const;

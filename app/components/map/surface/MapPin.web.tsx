@@ -6,7 +6,12 @@ import { useEveryFrame } from './useEveryFrame.web';
 
 const DRAG_STARTS_AT = 6;
 
-const BARE: CSSProperties = { position: 'absolute', width: 'max-content', userSelect: 'none' };
+const BARE: CSSProperties = {
+  position: 'absolute',
+  display: 'flex',
+  width: 'max-content',
+  userSelect: 'none',
+};
 // Only a draggable pin takes the pointer. Other taps fall through to the map, and core decides what they hit.
 const DRAGGABLE: CSSProperties = { ...BARE, pointerEvents: 'auto', touchAction: 'none', cursor: 'grab' };
 
