@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@route-map/core';
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useAsk } from '../../contexts/AskContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useGpx } from '../../hooks/useGpx';
 import { useNow } from '../../hooks/useNow';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import type { OwnMapSummary } from '../../stores/ownMapsStore';
 import { IconButton } from '../common/IconButton';
 import { TextDialog } from '../common/TextDialog';
@@ -17,7 +17,7 @@ import { RestoreNotice } from './RestoreNotice';
 function badgesOf({ code, hasChanges }: OwnMapSummary): Badge[] {
   if (!code) return [];
   const uploaded: Badge = { tone: 'success', text: `Uploaded · ${code}` };
-  return hasChanges ? [uploaded, { tone: 'warning', text: 'Changed since' }] : [uploaded];
+  return hasChanges ? [uploaded, { tone: 'warning', text: 'Changes not uploaded' }] : [uploaded];
 }
 
 export function MyMapsTab(): ReactElement {
@@ -27,8 +27,8 @@ export function MyMapsTab(): ReactElement {
   const toast = useToast();
   const gpx = useGpx();
   const now = useNow();
-  const summaries = useStore(ownMaps.store, (state) => state.summaries);
-  const damagedCount = useStore(ownMaps.store, ({ damaged }) => damaged.length);
+  const summaries = useStoreWhileShown(ownMaps.store, (state) => state.summaries);
+  const damagedCount = useStoreWhileShown(ownMaps.store, ({ damaged }) => damaged.length);
   const [renaming, setRenaming] = useState<OwnMapSummary | null>(null);
 
   const confirmDelete = async ({ id, title, code }: OwnMapSummary): Promise<void> => {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
 import { useNow } from '../../hooks/useNow';
 import { useRemoveReceived } from '../../hooks/useRemoveReceived';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import type { ReceivedSummary } from '../../stores/receivedStore';
 import { LibraryNotice, LibraryPage } from './LibraryPage';
 import { MapRow, type Badge } from './MapRow';
@@ -18,8 +18,8 @@ export function ReceivedTab(): ReactElement {
   const { received } = useServices();
   const remove = useRemoveReceived();
   const now = useNow();
-  const summaries = useStore(received.store, (state) => state.summaries);
-  const saveError = useStore(received.store, (state) => state.saveError);
+  const summaries = useStoreWhileShown(received.store, (state) => state.summaries);
+  const saveError = useStoreWhileShown(received.store, (state) => state.saveError);
   return (
     <LibraryPage
       title="Received"

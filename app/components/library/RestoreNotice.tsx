@@ -1,15 +1,15 @@
 import { countOf } from '@route-map/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
 import { useUploadedMaps } from '../../hooks/useUploadedMaps';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { LibraryNotice } from './LibraryPage';
 
 /** Offers the maker's uploads that this device lacks, as after a reinstall or with a recovery key. */
 export function RestoreNotice(): ReactElement | null {
   const { ownMaps, sharing } = useServices();
-  const summaries = useStore(ownMaps.store, (state) => state.summaries);
+  const summaries = useStoreWhileShown(ownMaps.store, (state) => state.summaries);
   const held = new Set(summaries.map(({ remoteId }) => remoteId));
   const missing = useUploadedMaps().filter(({ id, localId }) => localId === null && !held.has(id));
   const restore = useMutation({
