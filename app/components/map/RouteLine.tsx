@@ -19,7 +19,7 @@ export const RouteLine = memo(function RouteLine({ points }: { points: readonly 
   return (
     <>
       <MapLines testID="route-line" lines={[points]} strokes={CASED_LINE} layer={LAYERS.line} />
-      <MapLines testID="route-arrows" lines={arrows} strokes={ARROW} layer={LAYERS.arrows} />
+      <MapLines testID="route-arrows" lines={arrows} strokes={ARROW} layer={LAYERS.arrows} over={points} />
     </>
   );
 });

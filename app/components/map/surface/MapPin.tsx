@@ -6,6 +6,9 @@ import type { MapPinProps } from './props';
 
 const ANCHORS = { centre: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
+/** The identifier of a pin that has no press of its own. */
+export const SEE_THROUGH = 'see-through';
+
 export function MapPin({
   at,
   anchor = 'centre',
@@ -21,11 +24,12 @@ export function MapPin({
   return (
     <Marker
       key={look}
+      identifier={onPress ? undefined : SEE_THROUGH}
       testID={testID}
       coordinate={toCoordinate(at)}
       // Android reads `anchor`, and Apple only `centerOffset`.
       anchor={ANCHORS[anchor]}
-      centerOffset={{ x: 0, y: -height / 2 }}
+      centerOffset={{ x: 0, y: anchor === 'bottom' ? -height / 2 : 0 }}
       zIndex={layer}
       accessible={label !== undefined}
       accessibilityRole={onPress ? 'button' : 'image'}

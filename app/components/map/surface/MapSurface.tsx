@@ -3,6 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMapCamera } from '../../../contexts/MapCameraContext';
+import { SEE_THROUGH } from './MapPin';
 import { fromCoordinate, fromRegion, toRegion } from './nativeCoordinates';
 import { GLIDE_MS, type MapSurfaceProps } from './props';
 
@@ -38,7 +39,6 @@ export function MapSurface({ onTap, children }: MapSurfaceProps): ReactElement {
       userInterfaceStyle="light"
       rotateEnabled={false}
       pitchEnabled={false}
-      zoomTapEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       poiClickEnabled={false}
@@ -47,6 +47,10 @@ export function MapSurface({ onTap, children }: MapSurfaceProps): ReactElement {
       onRegionChangeComplete={follow(true)}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onTap(fromCoordinate(nativeEvent.coordinate));
+      }}
+      onMarkerPress={({ nativeEvent: { id, coordinate } }) => {
+        // On Android a marker keeps a tap from the map, even where it has no use for it.
+        if (Platform.OS === 'android' && id === SEE_THROUGH) onTap(fromCoordinate(coordinate));
       }}
     >
       {children}

@@ -14,6 +14,8 @@ export interface MapLinesProps {
   /** Drawn in order, each over the one before. */
   strokes: readonly { color: string; width: number }[];
   layer: number;
+  /** What these lines lie on. Apple's map has no layers, and puts a line that changes over all the others. */
+  over?: object;
   testID: string;
 }
 
