@@ -39,6 +39,9 @@ export function fakeFileSystem(disk: FakeDisk, run: Run) {
         .filter(Boolean)
         .join('/');
     }
+    get uri() {
+      return this.path;
+    }
     get name() {
       return this.path.slice(this.path.lastIndexOf('/') + 1);
     }
@@ -94,5 +97,5 @@ export function fakeFileSystem(disk: FakeDisk, run: Run) {
     }
   }
 
-  return { File, Directory, Paths: { document: new Directory() } };
+  return { File, Directory, Paths: { document: new Directory(), cache: new Directory('cache') } };
 }
