@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+export const MONACO = { latitude: 43.7365, longitude: 7.4205 };
+
 export type Spot = [x: number, y: number];
 export const THREE_SPOTS: Spot[] = [
   [100, 220],

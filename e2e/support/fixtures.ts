@@ -1,10 +1,9 @@
 import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
 import { startServerProcess, type ServerProcess } from '../../server/testing/serverProcess.ts';
-import { Device } from './device.ts';
+import { Device, MONACO } from './device.ts';
 
 export const SAMPLE_DATA = process.env.SAMPLE_DATA;
 export const WEB_DIR = process.env.WEB_DIR;
-export const MONACO = { latitude: 43.7365, longitude: 7.4205 };
 
 interface Fixtures {
   /** A separate browser profile at phone size, standing in Monaco, with the app open at `path`. */
