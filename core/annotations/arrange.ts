@@ -12,17 +12,20 @@ import {
   type Viewport,
 } from '../geo/projection.ts';
 import type { Annotation, Camera, LatLng, MapContents } from '../map/schema.ts';
+import { badgeSpreader } from './badges.ts';
 import { annotationShape } from './shape.ts';
 
 export interface ArrangedAnnotation {
   annotation: Annotation;
-  /** Drawn as a small badge, because its text would cover another's at this zoom. */
-  isShrunk: boolean;
+  /** Where it is drawn as a small badge, if its text would cover another's at this zoom. */
+  badgeAt: LatLng | null;
   body: Box;
 }
 
 // Bodies are overestimated and padded, so a small overlap hides no text.
 const HARMLESS_OVERLAP = 6;
+// Further out, spread badges would bury the route, and zooming in parts them anyway.
+const SPREAD_FROM_ZOOM = 16;
 
 /** The signs and bubbles around the screen. The one in front keeps its text; after it, the newest do. */
 export function arrangeAnnotations(
@@ -36,7 +39,7 @@ export function arrangeAnnotations(
     .reverse()
     .sort((a, b) => Number(b.id === frontId) - Number(a.id === frontId));
   const textBoxes: Box[] = [];
-  return byPriority
+  const shown = byPriority
     .map((annotation) => {
       const anchor = project(annotation);
       const { x, y, width, height } = annotationShape(annotation).body;
@@ -44,23 +47,43 @@ export function arrangeAnnotations(
       const text = { ...body, width: width - HARMLESS_OVERLAP, height: height - HARMLESS_OVERLAP };
       const isShrunk = textBoxes.some((other) => boxesOverlap(text, other));
       if (!isShrunk) textBoxes.push(text);
-      return { annotation, isShrunk, body };
+      return { annotation, anchor, isShrunk, body };
     })
-    .filter(({ body }) => boxesOverlap(body, nearby))
+    .filter(({ body }) => boxesOverlap(body, nearby));
+
+  const { zoom } = viewport.camera;
+  // Down to the anchor, since the strip beside a post belongs to its marker too.
+  const figures = shown.flatMap(({ anchor, isShrunk, body }) =>
+    isShrunk ? [] : [{ ...body, height: anchor.y - body.y }],
+  );
+  const spread = badgeSpreader(figures);
+  return shown
+    .map(({ annotation, anchor, isShrunk, body }) => {
+      if (!isShrunk) return { annotation, body, badgeAt: null };
+      const offset = zoom >= SPREAD_FROM_ZOOM && spread(anchor);
+      return { annotation, body, badgeAt: offset ? shiftByPixels(annotation, offset, zoom) : annotation };
+    })
     .reverse();
 }
 
-/** What a tap lands on. Badges come first, as they are drawn on top. */
+/** What a tap lands on. Texts come first, as they are drawn over the badges. */
 export function annotationAt(
   arranged: ArrangedAnnotation[],
   tap: LatLng,
   viewport: Viewport,
 ): Annotation | null {
-  const badges = arranged.filter(({ isShrunk }) => isShrunk).map(({ annotation }) => annotation);
-  const badge = nearestWithinReach(badges, tap, viewport.camera.zoom);
-  if (badge !== null) return badges[badge]!;
   const spot = screenProjection(viewport)(tap);
-  return arranged.find(({ isShrunk, body }) => !isShrunk && boxContains(body, spot))?.annotation ?? null;
+  const whole = arranged.find(({ badgeAt, body }) => !badgeAt && boxContains(body, spot));
+  if (whole) return whole.annotation;
+  const badges = arranged.flatMap(({ annotation, badgeAt }) => (badgeAt ? [{ annotation, ...badgeAt }] : []));
+  const nearest = nearestWithinReach(badges, tap, viewport.camera.zoom);
+  if (nearest !== null) return badges[nearest]!.annotation;
+  // The strip down to the anchor is part of the marker, and a phone may report that tap to the map as well.
+  const standing = arranged.find(
+    ({ annotation, badgeAt, body }) =>
+      !badgeAt && boxContains({ ...body, height: body.height + annotationShape(annotation).stem }, spot),
+  );
+  return standing?.annotation ?? null;
 }
 
 const MOST_ZOOM_GIVEN_TO_SIGNS = 1;

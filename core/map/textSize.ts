@@ -29,10 +29,12 @@ export function estimateLines(text: string, fontSize: number, width: number): nu
     let used = 0;
     lines += 1;
     for (const word of paragraph.match(/\S*\s*/g) ?? []) {
-      const length = estimateWidth(word, fontSize);
-      if (used > 0 && used + length > width) [lines, used] = [lines + 1, 0];
-      const spilled = Math.max(0, Math.ceil((used + length) / width) - 1);
-      [lines, used] = [lines + spilled, used + length - spilled * width];
+      // Spaces after a word may hang over the line's end.
+      const length = estimateWidth(word.trimEnd(), fontSize);
+      const whole = estimateWidth(word, fontSize);
+      if (used > 0 && length > 0 && used + length > width) [lines, used] = [lines + 1, 0];
+      const spilled = used > 0 ? 0 : Math.max(0, Math.ceil(length / width) - 1);
+      [lines, used] = [lines + spilled, used + whole - spilled * width];
     }
   }
   return lines;

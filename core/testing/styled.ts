@@ -49,7 +49,11 @@ export const anyNotesAt = (places: NotePosition[]): fc.Arbitrary<Note[]> =>
   fc.tuple(
     ...places.map((position) =>
       fc
-        .record({ text: fc.oneof(anyText(12), anyText(LIMITS.noteLength)), text_size: anySize, bg_size: anySize })
+        .record({
+          text: fc.oneof(anyText(12), anyText(LIMITS.noteLength)),
+          text_size: anySize,
+          bg_size: anySize,
+        })
         .map((fields) => noteAt(position, fields)),
     ),
   );

@@ -15,29 +15,32 @@ interface Handlers {
 
 interface AnnotationMarkerProps extends Handlers {
   annotation: Annotation;
-  isShrunk: boolean;
+  badgeAt: LatLng | null;
+  isInFront: boolean;
 }
 
 const AnnotationMarker = memo(function AnnotationMarker({
   annotation,
-  isShrunk,
+  badgeAt,
+  isInFront,
   onPress,
   onMove,
 }: AnnotationMarkerProps): ReactElement {
   const { id, kind, text, text_color, text_size, sign_color, sign_size } = annotation;
+  const isShrunk = badgeAt !== null;
   return (
     <MapPin
-      at={annotation}
+      at={badgeAt ?? annotation}
       anchor={isShrunk ? 'centre' : 'bottom'}
-      layer={isShrunk ? LAYERS.badge : LAYERS.annotation}
+      layer={isShrunk ? LAYERS.badge : isInFront ? LAYERS.frontAnnotation : LAYERS.annotation}
       look={[isShrunk, kind, text_color, text_size, sign_color, sign_size, text].join()}
       label={`${kind === 'sign' ? 'Sign' : 'Bubble'}: ${text}`}
       onPress={() => onPress(annotation)}
       onDragEnd={onMove && ((place) => onMove(id, place))}
     >
       {isShrunk ? (
-        <View style={[styles.badge, { backgroundColor: sign_color, borderRadius: kind === 'sign' ? 3 : 9 }]}>
-          <Icon name="more-horiz" size={14} color={text_color} />
+        <View style={[styles.badge, { backgroundColor: sign_color, borderRadius: kind === 'sign' ? 3 : 11 }]}>
+          <Icon name="more-horiz" size={16} color={text_color} />
         </View>
       ) : (
         <AnnotationFigure annotation={annotation} />
@@ -56,15 +59,21 @@ export const AnnotationMarkers = memo(function AnnotationMarkers({
   frontId,
   ...handlers
 }: AnnotationMarkersProps): ReactElement[] {
-  return arrangeAnnotations(annotations, useViewport(), frontId).map(({ annotation, isShrunk }) => (
-    <AnnotationMarker key={annotation.id} annotation={annotation} isShrunk={isShrunk} {...handlers} />
+  return arrangeAnnotations(annotations, useViewport(), frontId).map(({ annotation, badgeAt }) => (
+    <AnnotationMarker
+      key={annotation.id}
+      annotation={annotation}
+      badgeAt={badgeAt}
+      isInFront={annotation.id === frontId}
+      {...handlers}
+    />
   ));
 });
 
 const styles = StyleSheet.create({
   badge: {
-    width: 18,
-    height: 18,
+    width: 22,
+    height: 22,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -3,10 +3,11 @@ export const LAYERS = {
   line: 1,
   arrows: 3,
   halo: 5,
-  annotation: 6,
-  badge: 7,
+  badge: 6,
+  annotation: 7,
   point: 8,
   routeEnd: 9,
   selectedPoint: 10,
+  frontAnnotation: 10,
   position: 11,
 } as const;

@@ -35,7 +35,7 @@ export function NoteCard({ placed, isHighlighted, onPress }: NoteCardProps): Rea
   return (
     <Touchable
       testID={`note-${note.position}`}
-      aria-label={`${POSITION_NAMES[note.position]} note${isHighlighted ? ', updated' : ''}: ${note.text}`}
+      aria-label={`${POSITION_NAMES[note.position]} note${isHighlighted ? ', updated' : ''}: ${note.text}${isCut ? ' (more)' : ''}`}
       onPress={() => onPress(note)}
       style={[styles.card, frame, isHighlighted && styles.highlighted]}
     >

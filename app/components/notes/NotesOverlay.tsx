@@ -30,28 +30,44 @@ export const NotesOverlay = memo(function NotesOverlay(props: NotesOverlayProps)
   const { fontScale } = useWindowDimensions();
   const [measuredLines, setMeasuredLines] = useState<Record<string, number>>({});
   const [foldedIds, setFoldedIds] = useState(NONE);
+  const [unfoldedFor, setUnfoldedFor] = useState({ draftId, highlightedIds });
 
-  const unfolding = foldedIds.filter((id) => id === draftId || highlightedIds.includes(id));
-  if (unfolding.length > 0) setFoldedIds(foldedIds.filter((id) => !unfolding.includes(id)));
+  // Only when the news comes, so that the reader can fold the note again at once.
+  if (unfoldedFor.draftId !== draftId || unfoldedFor.highlightedIds !== highlightedIds) {
+    setUnfoldedFor({ draftId, highlightedIds });
+    setFoldedIds(foldedIds.filter((id) => id !== draftId && !highlightedIds.includes(id)));
+  }
 
-  const foldControl: RoundButton = notes.every(({ id }) => foldedIds.includes(id))
+  const areAllFolded = notes.every(({ id }) => foldedIds.includes(id));
+  const foldControl: RoundButton = areAllFolded
     ? { label: 'Unfold notes', icon: 'unfold-more', onPress: () => setFoldedIds(NONE) }
-    : {
-        label: 'Fold notes',
-        icon: 'unfold-less',
-        onPress: () => setFoldedIds(notes.map(({ id }) => id).filter((id) => !highlightedIds.includes(id))),
-      };
+    : { label: 'Fold notes', icon: 'unfold-less', onPress: () => setFoldedIds(notes.map(({ id }) => id)) };
   const allButtons = buttons && notes.length > 0 ? [...buttons, foldControl] : (buttons ?? []);
   const buttonCount = allButtons.length;
 
   const layout = useMemo(() => {
     const input = { area: free, windowWidth: screen.width, fontScale, measuredLines, foldedIds, buttonCount };
     const together = layoutNotes({ ...input, notes, favouredIds: highlightedIds });
+    // Notes that lack the room to be anything but tabs have no use for the control.
+    if (buttons && !areAllFolded && together.notes.every(({ lines }) => lines === 0))
+      return layoutNotes({ ...input, notes, buttonCount: buttons.length });
     const draft = together.notes.find(({ note }) => note.id === draftId);
     return draft && (draft.isCut || draft.lines === 0)
       ? layoutNotes({ ...input, notes: [draft.note], share: 1 })
       : together;
-  }, [buttonCount, draftId, foldedIds, fontScale, free, highlightedIds, measuredLines, notes, screen.width]);
+  }, [
+    areAllFolded,
+    buttonCount,
+    buttons,
+    draftId,
+    foldedIds,
+    fontScale,
+    free,
+    highlightedIds,
+    measuredLines,
+    notes,
+    screen.width,
+  ]);
 
   useEffect(() => {
     const onScreen = (box: Box): Box => ({ ...box, x: box.x + free.x, y: box.y + free.y });

@@ -31,7 +31,9 @@ export function PositionPicker({ chosen, others, onChoose }: PositionPickerProps
               style={[styles.place, fill !== undefined && { backgroundColor: fill, borderStyle: 'solid' }]}
             >
               {isChosen && <Icon name="check" size={sizes.inlineIcon} color={colors.surface} />}
-              {occupant && <Icon name="notes" size={sizes.inlineIcon} color={occupant.text_color} />}
+              {occupant && !isChosen && (
+                <Icon name="notes" size={sizes.inlineIcon} color={occupant.text_color} />
+              )}
             </View>
           </Touchable>
         );

@@ -18,6 +18,8 @@ interface AnnotationSheetProps {
   onHeight: (height: number) => void;
 }
 
+const TIP_MARGIN = 12;
+
 /** The preview is the sign itself, on the map, so the camera keeps it above the sheet. */
 function useKeptInView(draft: Annotation): void {
   const camera = useMapCamera();
@@ -26,7 +28,10 @@ function useKeptInView(draft: Annotation): void {
     const { zoom } = camera.live.getState().camera;
     const { x, y } = annotationShape(draft).body;
     const corners = [shiftByPixels(draft, { x, y }, zoom), shiftByPixels(draft, { x: -x, y: 0 }, zoom)];
-    if (!corners.every(camera.isInView)) camera.centre(shiftByPixels(draft, { x: 0, y: y / 2 }, zoom), zoom);
+    if (!layout || corners.every(camera.isInView)) return;
+    // Of a sign that is taller than the room, the foot shows: it has the tip and the words being typed.
+    const rise = Math.min(-y / 2, layout.clear.height / 2 - TIP_MARGIN);
+    camera.centre(shiftByPixels(draft, { x: 0, y: -rise }, zoom), zoom);
   }, [camera, draft, layout]);
 }
 

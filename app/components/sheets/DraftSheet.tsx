@@ -5,7 +5,6 @@ import { useEditor } from '../../contexts/EditorContext';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { sizes } from '../../style/theme';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
@@ -77,10 +76,15 @@ export function DraftSheet(props: DraftSheetProps): ReactElement {
       }
     >
       <View style={styles.row}>
-        <TextField text={text} limit={limit} placeholder={placeholder} onChange={onText} />
+        <TextField
+          text={text}
+          limit={limit}
+          placeholder={placeholder}
+          problem={hasTriedToSave || trimmed !== '' ? problem : undefined}
+          onChange={onText}
+        />
         {besideText}
       </View>
-      {problem && (hasTriedToSave || trimmed !== '') && <Notice tone="error" text={problem} />}
       {children}
     </Sheet>
   );

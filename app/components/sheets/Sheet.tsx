@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCancelKey } from '../../hooks/useCancelKey';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { colors, sizes, typography } from '../../style/theme';
 import { IconButton } from '../common/IconButton';
 
@@ -31,7 +32,8 @@ interface SheetProps extends SheetFrameProps {
 const HANDLE_HEIGHT = 14;
 /** The header and a strip of map, unless the window is too short to spare them. */
 const ROOM_ABOVE = 150;
-const USABLE_HEIGHT = 320;
+/** The heading, a text field and the footer. */
+const USABLE_HEIGHT = 236;
 
 const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
   <View style={[style, styles.background]} />
@@ -52,16 +54,17 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const safe = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const [parts, setParts] = useState({ heading: sizes.touch, body: USABLE_HEIGHT / 2, footer: 72 });
+  const keyboard = useKeyboardHeight();
+  const [parts, setParts] = useState({ heading: sizes.touch, body: USABLE_HEIGHT, footer: 72 });
   const measure =
     (part: keyof typeof parts) =>
     ({ nativeEvent }: LayoutChangeEvent) =>
       setParts((known) => ({ ...known, [part]: Math.ceil(nativeEvent.layout.height) }));
 
-  const available = window.height - safe.top;
-  const tallest = Math.max(available - ROOM_ABOVE, Math.min(available, USABLE_HEIGHT));
+  const available = window.height - safe.top - keyboard;
+  const tallest = Math.max(available - ROOM_ABOVE, Math.min(available, USABLE_HEIGHT + safe.bottom));
   const height = Math.min(tallest, HANDLE_HEIGHT + parts.heading + parts.body + parts.footer);
-  useEffect(() => onHeight(height), [height, onHeight]);
+  useEffect(() => onHeight(height + keyboard), [height, keyboard, onHeight]);
   useCancelKey(onClose);
 
   return (

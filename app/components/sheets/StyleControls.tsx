@@ -4,8 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, sizes, typography } from '../../style/theme';
 import { Chips } from '../common/Chips';
 import { Icon } from '../common/Icon';
-import { Notice } from '../common/Notice';
 import { Touchable } from '../common/Touchable';
+import { ContrastHint } from './ContrastHint';
 
 /** One styled part of a note or a sign: its text, or what the text stands on. */
 interface Part {
@@ -45,7 +45,17 @@ export function StyleControls({
   const part = shown === text.name ? text : backing;
   return (
     <>
-      <Chips label="Part to style" options={['Text', backing.name]} chosen={part.name} onChoose={setShown} />
+      <View style={styles.row}>
+        <Chips
+          label="Part to style"
+          options={['Text', backing.name]}
+          chosen={part.name}
+          onChoose={setShown}
+        />
+        {isHardToRead(text.color, backing.color, text.size) && (
+          <ContrastHint onFix={() => text.onColor(readableOn(backing.color))} />
+        )}
+      </View>
       <View role="radiogroup" aria-label={`${part.name} colour`} style={styles.swatches}>
         {Object.entries(PALETTE).map(([name, color]) => (
           <Touchable
@@ -66,17 +76,10 @@ export function StyleControls({
           </Touchable>
         ))}
       </View>
-      <View style={styles.sizeRow}>
+      <View style={styles.row}>
         <Text style={styles.sizeName}>{part.sizeName}</Text>
         <Chips label={part.sizeName} options={SIZES} chosen={part.size} onChoose={part.onSize} />
       </View>
-      {isHardToRead(text.color, backing.color, text.size) && (
-        <Notice
-          tone="warning"
-          text="This text will be hard to read."
-          action={{ label: 'Fix it', onPress: () => text.onColor(readableOn(backing.color)) }}
-        />
-      )}
     </>
   );
 }
@@ -95,6 +98,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: 17,
   },
-  sizeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   sizeName: { ...typography.detail, color: colors.text },
 });
