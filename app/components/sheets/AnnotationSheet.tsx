@@ -26,11 +26,15 @@ function useKeptInView(draft: Annotation): void {
   const layout = useStore(camera.store, (state) => state.layout);
   useEffect(() => {
     const { zoom } = camera.live.getState().camera;
-    const { x, y } = annotationShape(draft).body;
+    const { body, stem, paddingY, lineHeight } = annotationShape(draft);
+    const { x, y } = body;
     const corners = [shiftByPixels(draft, { x, y }, zoom), shiftByPixels(draft, { x: -x, y: 0 }, zoom)];
     if (!layout || corners.every(camera.isInView)) return;
-    // Of a sign that is taller than the room, the foot shows: it has the tip and the words being typed.
-    const rise = Math.min(-y / 2, layout.clear.height / 2 - TIP_MARGIN);
+    // Of a sign that is taller than the room, the foot shows; above a keyboard, just the last line.
+    const rise = Math.max(
+      stem + paddingY + lineHeight / 2,
+      Math.min(-y / 2, layout.clear.height / 2 - TIP_MARGIN),
+    );
     camera.centre(shiftByPixels(draft, { x: 0, y: -rise }, zoom), zoom);
   }, [camera, draft, layout]);
 }

@@ -73,6 +73,9 @@ export function Sheet({
       topInset={safe.top}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
+      // Over-dragging needs a skirt below the screen, which a browser scrolls into view for a focused field.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose={!hasUnsavedWork}
       keyboardBlurBehavior="restore"
       accessible={false}
