@@ -43,9 +43,13 @@ test('check 4: a sign appears at the tap in its styles; field cases: drag and Un
   newDevice,
 }) => {
   const maker = await newDevice();
-  await maker.draw();
+  await maker.draw([
+    [100, 440],
+    [240, 490],
+    [160, 560],
+  ]);
   await maker.press('Sign');
-  await maker.tap([280, 620]);
+  await maker.tap([280, 540]);
   await textField(maker).fill('Gate B');
   await choose(maker, 'Red', 'L', 'Sign', 'M');
   const sign = figure(maker, 'Sign: Gate B');
@@ -54,7 +58,7 @@ test('check 4: a sign appears at the tap in its styles; field cases: drag and Un
   await maker.press('Save');
   await expect(sign.getByText('Gate B')).toHaveCSS('color', 'rgb(198, 40, 40)');
   await expect(sign.getByText('Gate B')).toHaveCSS('font-size', '22px');
-  await expectTipAt(maker, sign, [180, 400]);
+  await expectTipAt(maker, sign, [180, 100]);
   const { code, signs } = await uploadedSigns(maker);
   expect(signs).toMatchObject([{ kind: 'sign', text: 'Gate B', text_size: 'L', sign_size: 'M' }]);
 
@@ -63,9 +67,9 @@ test('check 4: a sign appears at the tap in its styles; field cases: drag and Un
   await maker.page.mouse.down();
   await maker.page.mouse.move(x - 60, y + 40, { steps: 4 });
   await maker.page.mouse.up();
-  await expectTipAt(maker, sign, [120, 440]);
+  await expectTipAt(maker, sign, [120, 140]);
   await maker.press('Undo');
-  await expectTipAt(maker, sign, [180, 400]);
+  await expectTipAt(maker, sign, [180, 100]);
 
   const viewer = await view(newDevice, code);
   await expect(figure(viewer, 'Sign: Gate B')).toBeInViewport(WHOLLY);
@@ -84,7 +88,28 @@ test('check 4: a sign appears at the tap in its styles; field cases: drag and Un
   await maker.press('Delete');
   await expect(edited).toBeHidden();
   await maker.press('Undo');
-  await expectTipAt(maker, edited, [180, 400]);
+  await expectTipAt(maker, edited, [180, 100]);
+
+  await test.step('a finger drags it too, and a point under its post can still be selected', async () => {
+    const finger = await maker.page.context().newCDPSession(maker.page);
+    const [x, y] = await centreOf(edited);
+    for (const [type, step] of [
+      ['touchStart', 0],
+      ['touchMove', 0.5],
+      ['touchMove', 1],
+    ] as const) {
+      await finger.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{ x: x - 40 * step, y: y - 50 * step }],
+      });
+    }
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expectTipAt(maker, edited, [140, 50]);
+    await maker.press('Route');
+    const [pointX, pointY] = (await maker.line())[1]!;
+    await maker.tap([pointX, pointY - 5]);
+    await expect(maker.text('Point 2 of 3')).toBeVisible();
+  });
 });
 
 test('field cases: composing 北门, the keyboard at 360×640, a right-to-left locale, the largest bubble', async ({
@@ -162,6 +187,8 @@ test('field case: ten L signs within 50 m can each be reached; the 101st is refu
     }),
   );
   const { maker, code } = await editPrepared(newDevice, { ...contents, annotations: crowd });
+  // In Route mode a tap near a point selects that instead.
+  await maker.press('Sign');
   for (const { text } of crowd) {
     await figure(maker, `Sign: ${text}`).click();
     await expect(textField(maker)).toHaveValue(text);

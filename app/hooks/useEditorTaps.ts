@@ -14,7 +14,7 @@ import { useMapCamera } from '../contexts/MapCameraContext';
 interface EditorTaps {
   onMap: (place: LatLng) => void;
   onPoint: (index: number) => void;
-  onAnnotation: (annotation: Annotation) => void;
+  onAnnotation: (annotation: Annotation, touched?: LatLng) => void;
   onAnnotationMoved: (id: string, place: LatLng) => void;
 }
 
@@ -26,7 +26,7 @@ export function useEditorTaps(): EditorTaps {
   return useMemo(() => {
     const state = editor.store.getState;
 
-    const onAnnotation: EditorTaps['onAnnotation'] = (draft) => {
+    const edit = (draft: Annotation): void => {
       if (!state().sheet) editor.showSheet({ kind: 'annotation', draft });
     };
 
@@ -41,14 +41,15 @@ export function useEditorTaps(): EditorTaps {
       if (point !== null || selection) return editor.select(point);
 
       const annotation = annotationAt(arrangeAnnotations(annotations, viewport, null), place, viewport);
-      if (annotation) onAnnotation(annotation);
+      if (annotation) edit(annotation);
       else if (mode === 'route') editor.addPoint(place);
       else editor.startAnnotation({ ...NEW_ANNOTATIONS[mode], lat: place.lat, lng: place.lng });
     };
 
     return {
       onMap,
-      onAnnotation,
+      // A sign's marker also catches taps that are meant for a point on it, or for the map beside its post.
+      onAnnotation: (annotation, touched) => (touched ? onMap(touched) : edit(annotation)),
       onPoint(index) {
         const { mode, sheet, history } = state();
         if (mode === 'route' && !sheet) editor.select(index);

@@ -9,7 +9,7 @@ import { LAYERS } from './layers';
 import { MapPin } from './surface/MapPin';
 
 interface Handlers {
-  onPress: (annotation: Annotation) => void;
+  onPress: (annotation: Annotation, touched?: LatLng) => void;
   onMove?: (id: string, place: LatLng) => void;
 }
 
@@ -35,7 +35,7 @@ const AnnotationMarker = memo(function AnnotationMarker({
       layer={isShrunk ? LAYERS.badge : isInFront ? LAYERS.frontAnnotation : LAYERS.annotation}
       look={[isShrunk, kind, text_color, text_size, sign_color, sign_size, text].join()}
       label={`${kind === 'sign' ? 'Sign' : 'Bubble'}: ${text}`}
-      onPress={() => onPress(annotation)}
+      onPress={(touched) => onPress(annotation, touched)}
       onDragEnd={onMove && ((place) => onMove(id, place))}
     >
       {isShrunk ? (

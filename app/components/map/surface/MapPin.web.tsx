@@ -1,5 +1,5 @@
-import { screenProjection, shiftByPixels, type Pixel, type Viewport } from '@route-map/core';
-import { useRef, type CSSProperties, type PointerEvent, type ReactElement } from 'react';
+import { fromScreen, screenProjection, shiftByPixels, type Pixel, type Viewport } from '@route-map/core';
+import { useRef, type CSSProperties, type MouseEvent, type PointerEvent, type ReactElement } from 'react';
 import { useMapCamera } from '../../../contexts/MapCameraContext';
 import type { MapPinProps } from './props';
 import { useEveryFrame } from './useEveryFrame.web';
@@ -42,6 +42,10 @@ export function MapPin({
     grip.current = null;
     place(live.getState());
   };
+  const press = ({ detail, clientX: x, clientY: y }: MouseEvent): void => {
+    if (detail === 0) onPress?.();
+    else if (!wasDragged.current) onPress?.(fromScreen({ x, y }, live.getState()));
+  };
   const dragging = onDragEnd && {
     onPointerDown({ clientX, clientY, pointerId, currentTarget }: PointerEvent): void {
       currentTarget.setPointerCapture(pointerId);
@@ -71,7 +75,7 @@ export function MapPin({
       aria-label={label}
       tabIndex={onDragEnd ? 0 : onPress && -1}
       style={{ ...(onDragEnd ? DRAGGABLE : BARE), zIndex: layer }}
-      onClick={({ detail }) => (detail === 0 || !wasDragged.current) && onPress?.()}
+      onClick={press}
       onKeyDown={({ key }) => (key === 'Enter' || key === ' ') && onPress?.()}
       {...dragging}
     >

@@ -28,8 +28,8 @@ export interface MapPinProps {
   look?: string;
   label?: string;
   testID?: string;
-  /** A tap may arrive here, at the surface's `onTap`, or at both in either order. */
-  onPress?: () => void;
+  /** A tap may arrive here, at the surface's `onTap`, or at both in either order. Where it fell is given if known. */
+  onPress?: (touched?: LatLng) => void;
   onDragEnd?: (place: LatLng) => void;
   children: ReactNode;
 }
