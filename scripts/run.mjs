@@ -85,6 +85,10 @@ const COMMANDS = {
   },
 };
 
+// A signal sent to npm alone ends only its shell, which would leave the server running and its data locked.
+const shell = process.ppid;
+setInterval(() => process.ppid === shell || process.kill(process.pid, 'SIGTERM'), 500).unref();
+
 await ensureNode();
 await ensurePackages();
 await COMMANDS[command]();
