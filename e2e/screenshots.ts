@@ -50,6 +50,7 @@ const recipient = await open();
 await recipient.enterCode(code);
 await expect(recipient.byId('map-header')).toContainText('Live', { timeout: 15_000 });
 
+await maker.press('Adjust points', 'Done');
 await shoot(maker, 'editor');
 await maker.press('Adjust points', 'Next point', 'Next point', ...Array(3).fill('Move left'));
 await shoot(maker, 'pad');

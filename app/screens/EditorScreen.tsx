@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { Button } from '../components/common/Button';
-import { Loading } from '../components/common/Loading';
-import { Message } from '../components/common/Message';
+import { UnopenedMap } from '../components/map/UnopenedMap';
 import { EditorMap } from '../components/editor/EditorMap';
 import { EditorContext } from '../contexts/EditorContext';
 import { MapCameraContext } from '../contexts/MapCameraContext';
@@ -32,16 +30,7 @@ function StoredMapEditor({ id, onBack }: { id: string; onBack: () => void }): Re
   const isListed = useStore(ownMaps.store, ({ summaries }) => summaries.some((summary) => summary.id === id));
 
   if (isOpen) return <OpenEditor id={id} />;
-  if (isListed && !failure) return <Loading />;
-  return (
-    <Message
-      icon="error-outline"
-      title="This map cannot be opened"
-      text={failure?.message ?? 'It is not on this device.'}
-    >
-      <Button label="Go to my maps" look="filled" onPress={onBack} />
-    </Message>
-  );
+  return <UnopenedMap isOnDevice={isListed} failure={failure} onBack={onBack} />;
 }
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {

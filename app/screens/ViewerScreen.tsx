@@ -1,9 +1,9 @@
 import { fitContents } from '@route-map/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '../components/common/Button';
+import { useShallow } from 'zustand/react/shallow';
 import { Loading } from '../components/common/Loading';
-import { Message } from '../components/common/Message';
+import { UnopenedMap } from '../components/map/UnopenedMap';
 import { ViewerMap } from '../components/viewer/ViewerMap';
 import { MapCameraContext } from '../contexts/MapCameraContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -28,21 +28,15 @@ function OpenViewer({ map }: { map: ReceivedMap }): ReactElement {
 function HeldMapViewer({ code, onBack }: { code: string; onBack: () => void }): ReactElement {
   const { received } = useServices();
   const failure = useOpenedMap(received, code);
-  const map = useStore(received.store, ({ opened }) => opened[code]);
+  const map = useStore(
+    received.store,
+    useShallow(({ opened }) => opened[code]),
+  );
   const isHeld = useStore(received.store, ({ summaries }) =>
     summaries.some((summary) => summary.code === code),
   );
   if (map) return <OpenViewer map={map} />;
-  if (isHeld && !failure) return <Loading />;
-  return (
-    <Message
-      icon="error-outline"
-      title="This map cannot be opened"
-      text={failure?.message ?? 'It is no longer on this device.'}
-    >
-      <Button label="Go to my maps" look="filled" onPress={onBack} />
-    </Message>
-  );
+  return <UnopenedMap isOnDevice={isHeld} failure={failure} onBack={onBack} />;
 }
 
 /** A link may name a code that is not held yet. If adding it fails, Add by Code says why and what to do. */

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { card, colors, sizes, typography } from '../../style/theme';
 
@@ -7,6 +7,13 @@ interface DialogProps {
   title: string;
   onDismiss: () => void;
   children: ReactNode;
+}
+
+const IOS_FADE_MS = 400;
+
+/** iOS will not present a dialog or a share sheet while another is still fading out. */
+export async function afterDialogFades(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_FADE_MS));
 }
 
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {

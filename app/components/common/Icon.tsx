@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, sizes } from '../../style/theme';
 
@@ -12,10 +12,14 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the name. Its box is there before the font is. */
-export function Icon({ name, size = sizes.icon, color = colors.text }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = sizes.icon,
+  color = colors.text,
+}: IconProps): ReactElement {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <MaterialIcons name={name} size={size} color={color} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colors } from '../../style/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -9,10 +9,15 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: string;
 }
 
-export function IconButton({ label, icon, color, ...rest }: IconButtonProps): ReactElement {
+export const IconButton = memo(function IconButton({
+  label,
+  icon,
+  color,
+  ...rest
+}: IconButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} {...rest}>
       <Icon name={icon} color={rest.disabled ? colors.disabled : color} />
     </Touchable>
   );
-}
+});

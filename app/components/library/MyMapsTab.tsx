@@ -8,6 +8,7 @@ import { useGpx } from '../../hooks/useGpx';
 import { useNow } from '../../hooks/useNow';
 import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import type { OwnMapSummary } from '../../stores/ownMapsStore';
+import { afterDialogFades } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
 import { TextDialog } from '../common/TextDialog';
 import { LibraryNotice, LibraryPage } from './LibraryPage';
@@ -47,9 +48,10 @@ export function MyMapsTab(): ReactElement {
       title: map.title,
       choices: [{ label: 'Rename' }, { label: 'Export GPX' }, { label: 'Delete', look: 'danger' }],
     });
+    if (answer === 'Delete') return confirmDelete(map);
+    await afterDialogFades();
     if (answer === 'Rename') setRenaming(map);
     if (answer === 'Export GPX') await gpx.exportMap(map.id);
-    if (answer === 'Delete') await confirmDelete(map);
   };
 
   return (

@@ -1,5 +1,6 @@
 import { POSITION_NAMES, type Note, type NoteMetrics, type PlacedNote } from '@route-map/core';
-import type { ReactElement } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { mapFonts } from '../../style/mapFonts';
 import { colors, shadow, sizes } from '../../style/theme';
@@ -17,7 +18,12 @@ interface NoteCardProps {
   onPress: (note: Note) => void;
 }
 
-export function NoteCard({ placed, isHighlighted, onPress }: NoteCardProps): ReactElement {
+// Compared by value, since each layout makes new boxes for notes that have not moved.
+export const NoteCard = memo(function NoteCard({
+  placed,
+  isHighlighted,
+  onPress,
+}: NoteCardProps): ReactElement {
   const { note, metrics, box, lines, isCut } = placed;
   const frame = {
     left: box.x,
@@ -53,7 +59,7 @@ export function NoteCard({ placed, isHighlighted, onPress }: NoteCardProps): Rea
       )}
     </Touchable>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   card: { ...shadow, position: 'absolute', minHeight: 0, borderRadius: 8 },

@@ -1,5 +1,5 @@
 import { NOTE_POSITIONS, POSITION_NAMES, type Note, type NotePosition } from '@route-map/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../style/theme';
 import { Icon } from '../common/Icon';
@@ -12,7 +12,11 @@ interface PositionPickerProps {
 }
 
 /** A small screen with the six places. A taken one wears its note's colours. */
-export function PositionPicker({ chosen, others, onChoose }: PositionPickerProps): ReactElement {
+export const PositionPicker = memo(function PositionPicker({
+  chosen,
+  others,
+  onChoose,
+}: PositionPickerProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Position" style={styles.screen}>
       {NOTE_POSITIONS.map((position) => {
@@ -40,7 +44,7 @@ export function PositionPicker({ chosen, others, onChoose }: PositionPickerProps
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   screen: {

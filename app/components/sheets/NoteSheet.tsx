@@ -8,11 +8,12 @@ import {
   type Note,
   type NotePosition,
 } from '@route-map/core';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useAsk } from '../../contexts/AskContext';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { NOTE_STYLE_PREFERENCE } from '../../hooks/useNewNote';
+import { useSteady } from '../../hooks/useSteady';
 import { PositionPicker } from '../notes/PositionPicker';
 import { DraftSheet } from './DraftSheet';
 import { StyleControls } from './StyleControls';
@@ -29,12 +30,12 @@ export function NoteSheet({ draft, displacement, onHeight }: NoteSheetProps): Re
   const { preferences } = useServices();
   const notes = useEditorState(({ history }) => history.present.notes);
   const saved = notes.find(({ id }) => id === draft.id);
-  const others = notes.filter((note) => note !== saved);
+  const others = useMemo(() => notes.filter((note) => note !== saved), [notes, saved]);
 
   const change = (changes: Partial<Note>, choice = displacement): void =>
     editor.showSheet({ kind: 'note', draft: { ...draft, ...changes }, displacement: choice });
 
-  const moveTo = async (position: NotePosition): Promise<void> => {
+  const moveTo = useSteady(async (position: NotePosition) => {
     const occupant = others.find((note) => note.position === position);
     if (!occupant || position === draft.position) return change({ position });
     const answer = await ask({
@@ -43,7 +44,7 @@ export function NoteSheet({ draft, displacement, onHeight }: NoteSheetProps): Re
       choices: [{ label: 'Replace', look: 'danger' }, ...(saved ? [{ label: 'Swap places' }] : [])],
     });
     if (answer) change({ position }, answer === 'Replace' ? 'replace' : 'swap');
-  };
+  });
 
   return (
     <DraftSheet
@@ -52,13 +53,7 @@ export function NoteSheet({ draft, displacement, onHeight }: NoteSheetProps): Re
       savedText={saved?.text}
       limit={LIMITS.noteLength}
       placeholder="What must nobody miss?"
-      besideText={
-        <PositionPicker
-          chosen={draft.position}
-          others={others}
-          onChoose={(position) => void moveTo(position)}
-        />
-      }
+      besideText={<PositionPicker chosen={draft.position} others={others} onChoose={moveTo} />}
       onText={(text) => change({ text })}
       save={(contents, text) => saveNote(contents, { ...draft, text }, displacement)}
       remove={(contents) => deleteNote(contents, draft.id)}

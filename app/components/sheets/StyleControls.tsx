@@ -1,11 +1,11 @@
-import { isHardToRead, PALETTE, readableOn, SIZES, type Size } from '@route-map/core';
+import { isHardToRead, readableOn, SIZES, type Size } from '@route-map/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, sizes, typography } from '../../style/theme';
+import { useSteady } from '../../hooks/useSteady';
+import { colors, typography } from '../../style/theme';
 import { Chips } from '../common/Chips';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
 import { ContrastHint } from './ContrastHint';
+import { Swatches } from './Swatches';
 
 /** One styled part of a note or a sign: its text, or what the text stands on. */
 interface Part {
@@ -43,6 +43,7 @@ export function StyleControls({
     onSize: (size) => onText({ text_size: size }),
   };
   const part = shown === text.name ? text : backing;
+  const chooseColor = useSteady(part.onColor);
   return (
     <>
       <View style={styles.row}>
@@ -56,26 +57,7 @@ export function StyleControls({
           <ContrastHint onFix={() => text.onColor(readableOn(backing.color))} />
         )}
       </View>
-      <View role="radiogroup" aria-label={`${part.name} colour`} style={styles.swatches}>
-        {Object.entries(PALETTE).map(([name, color]) => (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-label={name}
-            aria-checked={color === part.color}
-            onPress={() => part.onColor(color)}
-            style={styles.cell}
-          >
-            <View style={[styles.ring, color === part.color && styles.chosenRing]}>
-              <View style={[styles.swatch, { backgroundColor: color }]}>
-                {color === part.color && (
-                  <Icon name="check" size={sizes.inlineIcon} color={readableOn(color)} />
-                )}
-              </View>
-            </View>
-          </Touchable>
-        ))}
-      </View>
+      <Swatches label={`${part.name} colour`} chosen={part.color} onChoose={chooseColor} />
       <View style={styles.row}>
         <Text style={styles.sizeName}>{part.sizeName}</Text>
         <Chips label={part.sizeName} options={SIZES} chosen={part.size} onChoose={part.onSize} />
@@ -85,19 +67,6 @@ export function StyleControls({
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '16.6%' },
-  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: 22 },
-  chosenRing: { borderColor: colors.action },
-  swatch: {
-    width: 34,
-    height: 34,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: 17,
-  },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   sizeName: { ...typography.detail, color: colors.text },
 });

@@ -4,6 +4,7 @@ import { describeAge, groupCode, type Annotation } from '@route-map/core';
 import { useState, type ReactElement } from 'react';
 import { useAsk } from '../../contexts/AskContext';
 import { useRemoveReceived } from '../../hooks/useRemoveReceived';
+import { useSteady } from '../../hooks/useSteady';
 import type { AppRoutes } from '../../navigation/routes';
 import type { ReceivedMap } from '../../stores/receivedStore';
 import { IconButton } from '../common/IconButton';
@@ -27,9 +28,10 @@ export function ViewerHeader({
   const ask = useAsk();
   const remove = useRemoveReceived();
   const [isListing, setIsListing] = useState(false);
-  const leave = (): void => navigation.popTo('Library', { screen: 'Received' });
+  const leave = useSteady(() => navigation.popTo('Library', { screen: 'Received' }));
+  const showList = useSteady(() => setIsListing(true));
 
-  const showOptions = async (): Promise<void> => {
+  const showOptions = useSteady(async () => {
     const answer = await ask({
       title: map.title,
       message: `Route code ${groupCode(map.code)}\nVersion ${map.version}, uploaded ${describeAge(new Date(map.updated_at), new Date())}`,
@@ -37,7 +39,7 @@ export function ViewerHeader({
       cancel: 'Close',
     });
     if (answer) await remove(map, leave);
-  };
+  });
 
   return (
     <MapHeader
@@ -45,8 +47,8 @@ export function ViewerHeader({
       summary={<RouteSummary points={map.payload.points} status={statusOf(map)} />}
       onBack={leave}
     >
-      <IconButton label="Signs and notes" icon="format-list-bulleted" onPress={() => setIsListing(true)} />
-      <IconButton label="More" icon="more-vert" onPress={() => void showOptions()} />
+      <IconButton label="Signs and notes" icon="format-list-bulleted" onPress={showList} />
+      <IconButton label="More" icon="more-vert" onPress={showOptions} />
       {isListing && (
         <ContentsPage
           contents={map.payload}

@@ -1,5 +1,5 @@
 import { scaleBar, WORLD_CAMERA } from '@route-map/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMapCamera } from '../../../contexts/MapCameraContext';
@@ -9,7 +9,7 @@ import { useBaseMap } from './useBaseMap.web';
 const STREETS_EXPECTED_FROM_ZOOM = 11;
 const WIDEST_SCALE = 64;
 
-export function MapCredits(): ReactElement {
+export const MapCredits = memo(function MapCredits(): ReactElement {
   const baseMap = useBaseMap();
   const camera = useStore(useMapCamera().store, ({ viewport }) => viewport?.camera ?? WORLD_CAMERA);
   const scale = scaleBar(camera, WIDEST_SCALE);
@@ -29,7 +29,7 @@ export function MapCredits(): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: 4, pointerEvents: 'none' },
