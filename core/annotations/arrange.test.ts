@@ -52,6 +52,12 @@ test('field case: in a crowd of signs, each has a spot of its own to tap, and sh
   );
 });
 
+test('from afar, a heap of signs is one text and one badge, and leaves the route in sight', () => {
+  const heap = Array.from({ length: 100 }, (_, index) => signAt(onScreen(150 + index, 400)));
+  const afar = { ...viewport, camera: { ...viewport.camera, zoom: 12 } };
+  expect(arrangeAnnotations(heap, afar, null).map(({ badgeAt }) => badgeAt !== null)).toEqual([true, false]);
+});
+
 test('a fit shows every point and anchor inside the insets', async () => {
   const insets = { top: 200, right: 80, bottom: 150, left: 24 };
   const room = innerBox(SCREEN, { top: 199.9, right: 79.9, bottom: 149.9, left: 23.9 });

@@ -12,7 +12,7 @@ import {
   type Viewport,
 } from '../geo/projection.ts';
 import type { Annotation, Camera, LatLng, MapContents } from '../map/schema.ts';
-import { badgeSpreader } from './badges.ts';
+import { badgeSpreader, badgeThinner } from './badges.ts';
 import { annotationShape } from './shape.ts';
 
 export interface ArrangedAnnotation {
@@ -24,7 +24,7 @@ export interface ArrangedAnnotation {
 
 // Bodies are overestimated and padded, so a small overlap hides no text.
 const HARMLESS_OVERLAP = 6;
-// Further out, spread badges would bury the route, and zooming in parts them anyway.
+// Further out, a badge for every sign would bury the route, and zooming in brings them back.
 const SPREAD_FROM_ZOOM = 16;
 
 /** The signs and bubbles around the screen. The one in front keeps its text; after it, the newest do. */
@@ -56,12 +56,12 @@ export function arrangeAnnotations(
   const figures = shown.flatMap(({ anchor, isShrunk, body }) =>
     isShrunk ? [] : [{ ...body, height: anchor.y - body.y }],
   );
-  const spread = badgeSpreader(figures);
+  const placeBadge = zoom >= SPREAD_FROM_ZOOM ? badgeSpreader(figures) : badgeThinner();
   return shown
-    .map(({ annotation, anchor, isShrunk, body }) => {
-      if (!isShrunk) return { annotation, body, badgeAt: null };
-      const offset = zoom >= SPREAD_FROM_ZOOM && spread(anchor);
-      return { annotation, body, badgeAt: offset ? shiftByPixels(annotation, offset, zoom) : annotation };
+    .flatMap(({ annotation, anchor, isShrunk, body }): ArrangedAnnotation[] => {
+      if (!isShrunk) return [{ annotation, body, badgeAt: null }];
+      const offset = placeBadge(anchor);
+      return offset ? [{ annotation, body, badgeAt: shiftByPixels(annotation, offset, zoom) }] : [];
     })
     .reverse();
 }

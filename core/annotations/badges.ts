@@ -21,3 +21,14 @@ export function badgeSpreader(signs: readonly Box[]): (anchor: Pixel) => Pixel |
       return isFree;
     });
 }
+
+/** Leaves each badge on its anchor, but has no place for one that would crowd an earlier one. */
+export function badgeThinner(): (anchor: Pixel) => Pixel | undefined {
+  const kept: Pixel[] = [];
+  return (anchor) => {
+    if (kept.some(({ x, y }) => (x - anchor.x) ** 2 + (y - anchor.y) ** 2 < (2 * PITCH) ** 2))
+      return undefined;
+    kept.push(anchor);
+    return { x: 0, y: 0 };
+  };
+}
