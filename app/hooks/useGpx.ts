@@ -16,8 +16,9 @@ interface GpxActions {
 
 const NOT_IN_FILE_NAMES = /[^\p{L}\p{M}\p{N} _-]+/gu;
 
-const describeChoice = ({ label, pointCount, metres }: GpxChoice): string =>
-  `${label} · ${describeLength(metres)} · ${countOf(pointCount, 'point')}`;
+/** Numbered, because two tracks may agree in name, length and count. */
+const describeChoice = ({ label, pointCount, metres }: GpxChoice, index: number): string =>
+  `${index + 1}. ${label} · ${describeLength(metres)} · ${countOf(pointCount, 'point')}`;
 
 export function useGpx(): GpxActions {
   const navigation = useNavigation();
@@ -35,12 +36,13 @@ export function useGpx(): GpxActions {
         const answer = await ask({
           title: 'Which part of the file?',
           message: 'It has separate tracks or segments, and a map has one route.',
-          choices: file.choices.map((part) => ({ label: describeChoice(part) })),
+          choices: file.choices.map((part, index) => ({ label: describeChoice(part, index) })),
         });
-        choice = file.choices.find((part) => describeChoice(part) === answer);
+        choice = file.choices.find((part, index) => describeChoice(part, index) === answer);
         if (!choice) return;
       }
-      const { title, contents, notices } = gpxToMap(file, choice, newId);
+      const name = file.name ?? choice?.name ?? (picked.name.replace(/\.gpx$/i, '').trim() || null);
+      const { title, contents, notices } = gpxToMap({ ...file, name }, choice, newId);
       const id = await ownMaps.create(title, contents);
       if (notices.length > 0) await tell('Imported, with changes', notices.join('\n\n'));
       navigation.navigate('Editor', { id });

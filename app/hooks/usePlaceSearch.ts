@@ -1,5 +1,5 @@
 import { readCoordinates, type FoundPlace, type LatLng } from '@route-map/core';
-import { useQuery } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 
@@ -40,6 +40,9 @@ export function usePlaceSearch(
     enabled: hasPaused && text !== '' && !coordinates,
     gcTime: 0,
   });
+
+  // The server builds its index of cities for the first search, and can do that while the user types.
+  usePrefetchQuery({ queryKey: ['place index'], queryFn: () => api.geocode('a'), gcTime: Infinity });
 
   const places = coordinates ?? query.data;
   const best = places?.[0];

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { Icon, type IconName } from '../components/common/Icon';
 import { MyMapsTab } from '../components/library/MyMapsTab';
@@ -9,6 +10,9 @@ import { ReceivedTab } from '../components/library/ReceivedTab';
 import { useServices } from '../contexts/ServicesContext';
 import type { LibraryTabs } from '../navigation/routes';
 import { colors } from '../style/theme';
+
+// The default on phones. Without it, a browser's Tab key goes through the hidden tab's buttons.
+if (!screensEnabled()) enableScreens();
 
 const Tabs = createBottomTabNavigator<LibraryTabs>();
 const TAB_BAR_HEIGHT = 58;

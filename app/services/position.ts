@@ -7,13 +7,16 @@ import {
   type LocationObject,
 } from 'expo-location';
 
+// Left to itself, expo-location lets a browser answer with a fix of any age.
+const FRESH_FIX = { accuracy: Accuracy.Balanced, maximumAge: 10_000 };
+
 const toPlace = ({ coords }: LocationObject): LatLng => ({ lat: coords.latitude, lng: coords.longitude });
 
 /** Asks for permission if need be. Null where that is refused or the device has no fix. */
 export async function findPosition(): Promise<LatLng | null> {
   try {
     const { granted } = await requestForegroundPermissionsAsync();
-    return granted ? toPlace(await getCurrentPositionAsync({ accuracy: Accuracy.Balanced })) : null;
+    return granted ? toPlace(await getCurrentPositionAsync(FRESH_FIX)) : null;
   } catch {
     // Location services are off, or a browser withholds them over plain HTTP.
     return null;

@@ -6,8 +6,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import { reportUnexpected } from '../../services/errors';
 import { openSystemSettings } from '../../services/systemSettings';
 import type { NotifyPermission } from '../../stores/notificationsStore';
-import { colors } from '../../style/theme';
 import { Row } from '../common/Row';
+import { switchLook } from './switchLook';
 
 const PERMISSION_REMARKS: Record<NotifyPermission, string> = {
   granted: 'One for each update to a received map',
@@ -35,9 +35,10 @@ export function NotificationSettings(): ReactElement {
     <>
       <Row icon="notifications" title="Notifications" subtitle={PERMISSION_REMARKS[permission]}>
         <Switch
-          aria-label="Notifications"
+          // A phone's Switch hands `aria-label` to native code, which does not read it.
+          accessibilityLabel="Notifications"
           value={enabled}
-          trackColor={{ false: colors.disabled, true: colors.success }}
+          {...switchLook}
           onValueChange={(isOn) => void notifications.setEnabled(isOn).catch(reportUnexpected)}
         />
       </Row>

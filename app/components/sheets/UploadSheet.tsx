@@ -76,7 +76,7 @@ export function UploadSheet({
             <Button
               label="Stop sharing"
               look="danger"
-              isBusy={stop.isPending}
+              disabled={stop.isPending}
               onPress={() => stop.mutate()}
               style={styles.minor}
             />
