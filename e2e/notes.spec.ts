@@ -3,6 +3,7 @@ import { sampleContents } from '../core/testing/index.ts';
 import { noteAt } from '../core/testing/styled.ts';
 import { centreOf, type Device } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
+import { expectAccessible } from './support/journeys.ts';
 import {
   boxOf,
   choose,
@@ -10,7 +11,6 @@ import {
   expectAboveSheet,
   PHONES,
   radio,
-  seriousFaults,
   textField,
   view,
   WHOLLY,
@@ -68,7 +68,7 @@ test('check 5: a taken place asks to replace; moving, swapping and deleting are 
     await maker.press(/^Hard to read/);
     await expect(maker.byId('note-UR').getByText('Doors')).toHaveCSS('color', 'rgb(255, 255, 255)');
     await expect(maker.text('Hard to read')).toBeHidden();
-    expect(await seriousFaults(maker)).toEqual([]);
+    await expectAccessible(maker, 'Note Sheet');
   });
 
   await test.step('every way out asks about unsaved text, and a swipe closes only a sheet without any', async () => {
@@ -230,7 +230,7 @@ test('six L notes of 300 characters overlap nothing on three phones, and each ca
   const whole = viewer.page.getByRole('dialog').getByText(SIX_LARGE[4]!.text);
   await expect(viewer.button('Close')).toBeInViewport(WHOLLY);
   expect(await whole.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
-  await expect.poll(() => seriousFaults(viewer)).toEqual([]);
+  await expectAccessible(viewer, 'a whole note');
   await viewer.press('Close');
 
   await prolongNews(viewer);

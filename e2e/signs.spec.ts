@@ -4,6 +4,7 @@ import { sampleContents } from '../core/testing/index.ts';
 import { signAt } from '../core/testing/styled.ts';
 import { centreOf, type Device, type Spot } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
+import { expectAccessible } from './support/journeys.ts';
 import {
   boxOf,
   choose,
@@ -11,7 +12,6 @@ import {
   expectAboveSheet,
   PHONES,
   radio,
-  seriousFaults,
   textField,
   view,
   WHOLLY,
@@ -54,7 +54,7 @@ test('check 4: a sign appears at the tap in its styles; field cases: drag and Un
   await choose(maker, 'Red', 'L', 'Sign', 'M');
   const sign = figure(maker, 'Sign: Gate B');
   await expectAboveSheet(maker, sign);
-  expect(await seriousFaults(maker)).toEqual([]);
+  await expectAccessible(maker, 'Annotation Sheet');
   await maker.press('Save');
   await expect(sign.getByText('Gate B')).toHaveCSS('color', 'rgb(198, 40, 40)');
   await expect(sign.getByText('Gate B')).toHaveCSS('font-size', '22px');

@@ -56,7 +56,8 @@ export const codeMessageSchema = z.object({ code: codeSchema });
 export const pushEventSchema = versionHeader.pick({ code: true, version: true, title: true });
 
 export const preferencesSchema = z.object({ notify: z.boolean(), push_token: userText(512).nullable() });
-export const foundPlaceSchema = latLngSchema.extend({ label: z.string() });
+/** `zoom` comes with a place that is too large to be shown at street level. */
+export const foundPlaceSchema = latLngSchema.extend({ label: z.string(), zoom: z.number().optional() });
 
 export type ErrorWord = (typeof ERROR_WORDS)[number];
 export type ErrorReply = z.infer<typeof errorSchema>;

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type BrowserContextOptions, type Locator } from '@playwright/test';
 import { toPayload, type MapContents } from '../../core/index.ts';
 import { succeeded, User } from '../../server/testing/client.ts';
@@ -61,11 +60,4 @@ export async function expectAboveSheet(device: Device, preview: Locator) {
     expect(y + height).toBeLessThan(sheet.y);
     expect(sheet.y + sheet.height).toBeCloseTo(device.page.viewportSize()!.height, 0);
   }).toPass({ timeout: 15_000 });
-}
-
-export async function seriousFaults({ page }: Device) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`);
 }

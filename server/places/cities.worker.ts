@@ -11,6 +11,8 @@ import {
 import { regionOf, type Region } from './regions.ts';
 import { hasDigit, spellingsOf, wordsOf } from './words.ts';
 
+const CITY_ZOOM = 12;
+
 export interface CityQuery extends PlaceQuery {
   /** Leaves out names that only begin with the words. */
   wholeNames?: boolean;
@@ -106,6 +108,7 @@ export default function searchCities({ words: typed, near, wholeNames }: CityQue
     lat,
     lng,
     label: `${name}, ${region.label}`,
+    zoom: CITY_ZOOM,
     score,
   }));
 }

@@ -24,8 +24,8 @@ const SAME_PLACE_METRES = 250;
 
 export function pickBest(candidates: Candidate[]): FoundPlace[] {
   const best: FoundPlace[] = [];
-  for (const { lat, lng, label } of candidates.toSorted((a, b) => b.score - a.score)) {
-    const place = { lat, lng, label };
+  for (const { lat, lng, label, zoom } of candidates.toSorted((a, b) => b.score - a.score)) {
+    const place = { lat, lng, label, zoom };
     if (best.some((other) => other.label === label && metresBetween(other, place) < SAME_PLACE_METRES))
       continue;
     if (best.push(place) === MAX_RESULTS) break;

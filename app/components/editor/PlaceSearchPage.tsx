@@ -23,7 +23,7 @@ export function PlaceSearchPage({ onClose }: { onClose: () => void }): ReactElem
   const [goesToFirst, setGoesToFirst] = useState(false);
 
   const goTo = (place: FoundPlace): void => {
-    camera.centre(place, STREET_ZOOM);
+    camera.centre(place, place.zoom ?? STREET_ZOOM);
     onClose();
   };
   const search = usePlaceSearch(text, near, goesToFirst ? goTo : undefined);
