@@ -52,6 +52,15 @@ test('field case: in a crowd of signs, each has a spot of its own to tap, and sh
   );
 });
 
+test('a sign just above a bubble whose text fits one line keeps its own text', () => {
+  const sign = signAt(onScreen(280, 400), { text: 'Gate B' });
+  const bubble = signAt(onScreen(200, 440), { kind: 'bubble', text: 'Lift to the station' });
+  expect(arrangeAnnotations([sign, bubble], viewport, null).map(({ badgeAt }) => badgeAt)).toEqual([
+    null,
+    null,
+  ]);
+});
+
 test('from afar, a heap of signs is one text and one badge, and leaves the route in sight', () => {
   const heap = Array.from({ length: 100 }, (_, index) => signAt(onScreen(150 + index, 400)));
   const afar = { ...viewport, camera: { ...viewport.camera, zoom: 12 } };

@@ -11,7 +11,9 @@ function emsOf(character: string): number {
   const codePoint = character.codePointAt(0)!;
   if (codePoint >= 0x1f000) return 1.3;
   if (codePoint >= 0x2000 || 'MWmw@%'.includes(character)) return 1;
-  if (" .,:;!'|ijlI".includes(character)) return 0.33;
+  if (" .,:;!'|ijl".includes(character)) return 0.3;
+  if ('frtI-()'.includes(character)) return 0.44;
+  if ('cszEFJLST'.includes(character)) return 0.55;
   return character === character.toLowerCase() ? 0.62 : 0.74;
 }
 
