@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 import { chromium, expect } from '@playwright/test';
 import { CHROMIUM } from '../server/testing/chromium.ts';
-import { Device, MONACO } from './support/device.ts';
+import { centreOf, Device, MONACO, type Spot } from './support/device.ts';
 
 const browser = await chromium.launch({ executablePath: CHROMIUM });
 
@@ -23,6 +23,17 @@ async function shoot({ page }: Device, name: string) {
   await page.screenshot({ path: join(import.meta.dirname, `../docs/images/${name}.png`) });
 }
 
+async function panLastPointTo(device: Device, [x, y]: Spot) {
+  const { page } = device;
+  await page.waitForTimeout(1000);
+  await page.mouse.move(...(await centreOf(device.button('Point 6'))));
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 5 });
+  // Held still, or the map would glide on.
+  await page.waitForTimeout(500);
+  await page.mouse.up();
+}
+
 const write = ({ page }: Device, text: string) => page.getByRole('textbox', { name: 'Text' }).fill(text);
 
 const maker = await open();
@@ -38,8 +49,9 @@ await maker.press('Sign');
 await maker.tap([300, 610]);
 await write(maker, 'Gate B');
 await maker.press('Save', 'Bubble');
-await maker.tap([110, 330]);
-await write(maker, 'Lift to the station');
+await panLastPointTo(maker, [130, 600]);
+await maker.tap([170, 480]);
+await write(maker, 'Step-free way');
 await maker.press('Save', 'Route', 'Note');
 await write(maker, 'Doors open 18:30.\nBring your ticket.');
 await shoot(maker, 'note');
@@ -50,7 +62,7 @@ const recipient = await open();
 await recipient.enterCode(code);
 await expect(recipient.byId('map-header')).toContainText('Live', { timeout: 15_000 });
 
-await maker.press('Adjust points', 'Done');
+await panLastPointTo(maker, [130, 600]);
 await shoot(maker, 'editor');
 await maker.press('Adjust points', 'Next point', 'Next point', ...Array(3).fill('Move left'));
 await shoot(maker, 'pad');
