@@ -50,7 +50,7 @@ await maker.tap([300, 610]);
 await write(maker, 'Gate B');
 await maker.press('Save', 'Bubble');
 await panLastPointTo(maker, [130, 600]);
-await maker.tap([170, 480]);
+await maker.tap([130, 590]);
 await write(maker, 'Step-free way');
 await maker.press('Save', 'Route', 'Note');
 await write(maker, 'Doors open 18:30.\nBring your ticket.');
